@@ -1,0 +1,64 @@
+import { createFakeClipboard } from './clipboard';
+import { createFakeContacts } from './contacts';
+import { createFakeKeychain } from './keychain';
+import { createFakeLinking } from './linking';
+import { createFakeNetwork } from './network';
+import { createFakeNotifications } from './notifications';
+import { createFakePasskey } from './passkey';
+import { createFakePhoto } from './photo';
+import { createPreviewKeychain } from './preview/keychain';
+import { createPreviewNetwork } from './preview/network';
+import { createPreviewPasskey } from './preview/passkey';
+import { createPreviewPhoto } from './preview/photo';
+import { createFakeShare } from './share';
+
+/**
+ * Plain JSON, so that Playwright can pass it to the page.
+ *
+ * @typedef {object} FakeAdapterOptions
+ * @property {{repId: string, token: string}} [session] Default: signed out.
+ * @property {boolean} [isOnline] Default: true.
+ * @property {string} [contactsPermission] Default: `granted`.
+ * @property {string} [contactsPermissionAfterRequest] Default: `granted` when
+ *   contactsPermission is `unasked`, otherwise unchanged.
+ * @property {{name: string, phoneNumbers: string[]}[]} [phoneContacts]
+ * @property {'cancelled' | 'no_passkey' | 'unsupported' | 'failed'} [passkeyError]
+ * @property {'picked' | 'cancelled' | 'permission_denied' | 'camera_unavailable' | 'failed'} [photoResult]
+ * @property {boolean} [isShareDismissed] Default: false.
+ * @property {boolean} [areNotificationsAllowed] Default: true.
+ */
+
+/**
+ * In-memory counterparts of `deviceAdapters`. They use no browser API.
+ *
+ * @param {FakeAdapterOptions} [options]
+ */
+export function createFakeAdapters(options = {}) {
+  return {
+    clipboard: createFakeClipboard(),
+    contacts: createFakeContacts(options),
+    keychain: createFakeKeychain(options),
+    linking: createFakeLinking(),
+    network: createFakeNetwork(options),
+    notifications: createFakeNotifications(options),
+    passkey: createFakePasskey(options),
+    photo: createFakePhoto(options),
+    share: createFakeShare(options),
+  };
+}
+
+/**
+ * The full set of fakes for the browser preview. Its session survives a reload, and
+ * the real server accepts its photos and passkeys.
+ *
+ * @param {FakeAdapterOptions} [options]
+ */
+export function createPreviewAdapters(options = {}) {
+  return {
+    ...createFakeAdapters(options),
+    keychain: createPreviewKeychain(options),
+    network: createPreviewNetwork(options),
+    passkey: createPreviewPasskey(options),
+    photo: createPreviewPhoto(options),
+  };
+}
