@@ -1,0 +1,40 @@
+"""The FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from saakh.error_handlers import ErrorBody, register_error_handlers
+from saakh.middleware.body_limit import BodyLimitMiddleware
+from saakh.providers import Providers
+from saakh.routers import ROUTERS
+from saakh.runtime import Runtime
+from saakh.settings import Settings
+
+
+def create_app(settings: Settings, providers: Providers) -> FastAPI:
+    runtime = Runtime(settings, providers)
+
+    @asynccontextmanager
+    async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await runtime.close()
+
+    app = FastAPI(
+        title="Saakh API",
+        version=version("saakh"),
+        lifespan=manage_lifespan,
+        # The interactive documentation pages load scripts from another host.
+        docs_url=None,
+        redoc_url=None,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorBody}, "503": {"model": ErrorBody}},
+    )
+    app.state.runtime = runtime
+    app.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,26 @@
+"""FastAPI dependencies that hand the runtime and a transaction to routes."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+
+from saakh.runtime import Runtime, Transaction
+
+
+async def get_runtime(connection: HTTPConnection) -> Runtime:
+    runtime: Runtime = connection.app.state.runtime
+    return runtime
+
+
+RuntimeDep = Annotated[Runtime, Depends(get_runtime)]
+
+
+async def begin_transaction(runtime: RuntimeDep) -> AsyncIterator[Transaction]:
+    async with runtime.begin() as transaction:
+        yield transaction
+
+
+# scope="function" commits before the response is sent, so a failed commit cannot return 200.
+TransactionDep = Annotated[Transaction, Depends(begin_transaction, scope="function")]

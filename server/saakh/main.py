@@ -1,0 +1,22 @@
+"""Production entry point: `uvicorn saakh.main:app` and `celery --app saakh.main:worker`."""
+
+from saakh.api import create_app
+from saakh.providers import Providers
+from saakh.providers.clock import SystemClock
+from saakh.providers.smtp import SmtpEmailProvider, SmtpSettings
+from saakh.providers.task_queue import CeleryTaskQueue
+from saakh.settings import Settings
+from saakh.worker import create_worker
+
+settings = Settings()
+providers = Providers(
+    clock=SystemClock(),
+    task_queue=CeleryTaskQueue(settings),
+    email=SmtpEmailProvider(SmtpSettings()),
+    sms=None,
+    payout=None,
+    directory=None,
+)
+
+app = create_app(settings, providers)
+worker = create_worker(settings, providers)

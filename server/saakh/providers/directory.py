@@ -1,0 +1,5 @@
+from typing import Protocol
+
+
+class DirectoryProvider(Protocol):
+    """The company review directory."""

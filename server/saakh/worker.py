@@ -1,0 +1,51 @@
+"""The Celery application."""
+
+import asyncio
+from uuid import UUID
+
+from celery import Celery
+
+from saakh.activity.tasks import registry as activity_tasks
+from saakh.auth.tasks import registry as auth_tasks
+from saakh.awards.tasks import registry as award_tasks
+from saakh.companies.tasks import registry as company_tasks
+from saakh.payouts.tasks import registry as payout_tasks
+from saakh.providers import Providers
+from saakh.providers.task_queue import create_celery
+from saakh.runtime import Runtime
+from saakh.settings import Settings
+from saakh.sms.tasks import registry as sms_tasks
+
+REGISTRIES = [activity_tasks, auth_tasks, award_tasks, company_tasks, payout_tasks, sms_tasks]
+ROW_TASKS = {name: task for registry in REGISTRIES for name, task in registry.row_tasks.items()}
+PERIODIC_TASKS = {
+    task.__name__: task for registry in REGISTRIES for task in registry.periodic_tasks
+}
+
+
+def create_worker(settings: Settings, providers: Providers) -> Celery:
+    celery = create_celery(settings)
+    # The event loop and the connections open on first use, so each forked process has its own.
+    runner = asyncio.Runner()
+    runtime = Runtime(settings, providers)
+
+    @celery.task(name="run_row_task", shared=False)
+    def run_row_task(task_name: str, row_ids: list[UUID]) -> None:
+        for row_id in row_ids:
+            runner.run(ROW_TASKS[task_name](runtime, row_id))
+
+    @celery.task(name="run_periodic_task", shared=False)
+    def run_periodic_task(task_name: str) -> None:
+        runner.run(PERIODIC_TASKS[task_name](runtime))
+
+    celery.conf.beat_schedule = {
+        task.__name__: {
+            "task": "run_periodic_task",
+            "args": [task.__name__],
+            "schedule": interval,
+            "options": {"expires": interval.total_seconds()},
+        }
+        for registry in REGISTRIES
+        for task, interval in registry.periodic_tasks.items()
+    }
+    return celery
