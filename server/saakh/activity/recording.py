@@ -1,0 +1,42 @@
+from uuid import UUID, uuid4
+
+from sqlalchemy import insert
+
+from saakh.events.schemas import Event, EventType, Notification
+from saakh.models.activity import Activity, ActivityKind
+from saakh.runtime import Transaction
+
+EVENT_TYPES = {
+    ActivityKind.ENDORSEMENT_RECEIVED: EventType.ENDORSEMENT_CREATED,
+    ActivityKind.REFERRAL_RECEIVED: EventType.REFERRAL_CREATED,
+    ActivityKind.PAYOUT_PAID: EventType.PAYOUT_UPDATED,
+    ActivityKind.PAYOUT_FAILED: EventType.PAYOUT_UPDATED,
+    ActivityKind.PAYOUT_REVERSED: EventType.PAYOUT_UPDATED,
+    ActivityKind.AWARD_EARNED: EventType.AWARD_GRANTED,
+    ActivityKind.COMPANY_CONNECTED: EventType.COMPANY_LINK_UPDATED,
+    ActivityKind.COMPANY_REJECTED: EventType.COMPANY_LINK_UPDATED,
+}
+
+
+async def record_activity(
+    transaction: Transaction,
+    rep_id: UUID,
+    kind: ActivityKind,
+    *,
+    title: str,
+    body: str,
+    referral_id: UUID | None = None,
+) -> None:
+    """Add an Activity entry, and publish its event with `title` and `body` as a notification."""
+    notification = Notification(id=uuid4(), title=title, body=body)
+    await transaction.execute(
+        insert(Activity).values(
+            **notification.model_dump(),
+            rep_id=rep_id,
+            kind=kind,
+            referral_id=referral_id,
+            created_at=transaction.now,
+        )
+    )
+    event = Event(type=EVENT_TYPES[kind], referral_id=referral_id, notification=notification)
+    transaction.publish_event(rep_id, event)

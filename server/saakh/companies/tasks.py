@@ -1,0 +1,3 @@
+from saakh.task_registry import TaskRegistry
+
+registry = TaskRegistry()
