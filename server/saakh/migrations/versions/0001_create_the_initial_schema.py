@@ -254,6 +254,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_passkeys_rep_id"), "passkeys", ["rep_id"], unique=False)
     op.create_table(
+        "payout_accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("rep_id", sa.Uuid(), nullable=False),
+        sa.Column("funding_account_id", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("upi", "bank", name="payoutaccountkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "verified",
+                "rejected",
+                name="payoutaccountstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["rep_id"], ["reps.id"], name=op.f("fk_payout_accounts_rep_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payout_accounts")),
+        sa.UniqueConstraint("rep_id", name=op.f("uq_payout_accounts_rep_id")),
+    )
+    op.create_index(op.f("ix_payout_accounts_status"), "payout_accounts", ["status"], unique=False)
+    op.create_table(
         "photos",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("rep_id", sa.Uuid(), nullable=False),
@@ -660,6 +691,22 @@ def upgrade() -> None:
         ),
         sa.Column("provider_ref", sa.Text(), nullable=True),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_upi", sa.Text(), nullable=True),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "declined",
+                "invalid_upi_id",
+                "insufficient_funds",
+                "reversed",
+                name="payoutfailurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_sale_undone", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint("amount > 0", name=op.f("ck_payouts_positive_amount")),
         sa.ForeignKeyConstraint(
@@ -675,9 +722,16 @@ def upgrade() -> None:
         sa.UniqueConstraint("referral_id", "kind", name=op.f("uq_payouts_referral_id_kind")),
     )
     op.create_index(
-        op.f("ix_payouts_rep_id_status_created_at_id"),
+        "ix_payouts_owed",
         "payouts",
-        ["rep_id", "status", "created_at", "id"],
+        ["rep_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("payouts.status IN ('due', 'processing', 'failed')"),
+    )
+    op.create_index(
+        op.f("ix_payouts_rep_id_status_paid_at_id"),
+        "payouts",
+        ["rep_id", "status", "paid_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -713,15 +767,88 @@ def upgrade() -> None:
         ["rep_id", "last_message_at", "referral_id"],
         unique=False,
     )
+    op.create_table(
+        "payout_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("payout_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column("funding_account_id", sa.Text(), nullable=False),
+        sa.Column("payee_upi", sa.Text(), nullable=False),
+        sa.Column("amount", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "paid",
+                "failed",
+                "reversed",
+                name="transferstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "failure_reason",
+            sa.Enum(
+                "declined",
+                "invalid_upi_id",
+                "insufficient_funds",
+                "reversed",
+                name="payoutfailurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("provider_ref", sa.Text(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("claim_count", sa.Integer(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payout_id"],
+            ["payouts.id"],
+            name=op.f("fk_payout_attempts_payout_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payout_attempts")),
+        sa.UniqueConstraint(
+            "payout_id", "attempt_number", name=op.f("uq_payout_attempts_payout_id_attempt_number")
+        ),
+    )
+    op.create_index(
+        "ix_payout_attempts_active",
+        "payout_attempts",
+        ["payout_id"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('pending', 'paid')"),
+    )
+    op.create_index(
+        op.f("ix_payout_attempts_next_check_at"), "payout_attempts", ["next_check_at"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_payout_attempts_next_check_at"), table_name="payout_attempts")
+    op.drop_index(
+        "ix_payout_attempts_active",
+        table_name="payout_attempts",
+        postgresql_where=sa.text("status IN ('pending', 'paid')"),
+    )
+    op.drop_table("payout_attempts")
     op.drop_index(
         op.f("ix_conversations_rep_id_last_message_at_referral_id"), table_name="conversations"
     )
     op.drop_index(op.f("ix_conversations_last_message_id"), table_name="conversations")
     op.drop_table("conversations")
-    op.drop_index(op.f("ix_payouts_rep_id_status_created_at_id"), table_name="payouts")
+    op.drop_index(op.f("ix_payouts_rep_id_status_paid_at_id"), table_name="payouts")
+    op.drop_index(
+        "ix_payouts_owed",
+        table_name="payouts",
+        postgresql_where=sa.text("payouts.status IN ('due', 'processing', 'failed')"),
+    )
     op.drop_table("payouts")
     op.drop_index(op.f("ix_messages_sms_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_referral_id_created_at_id"), table_name="messages")
@@ -752,6 +879,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_referrer_pages_rep_id"), table_name="referrer_pages")
     op.drop_table("referrer_pages")
     op.drop_table("photos")
+    op.drop_index(op.f("ix_payout_accounts_status"), table_name="payout_accounts")
+    op.drop_table("payout_accounts")
     op.drop_index(op.f("ix_passkeys_rep_id"), table_name="passkeys")
     op.drop_table("passkeys")
     op.drop_table("passkey_challenges")
