@@ -10,6 +10,7 @@ from saakh.models.contact import Contact, ContactSource
 from saakh.models.endorsement import Endorsement
 from saakh.models.payout import Payout, PayoutKind
 from saakh.models.referral import Referral
+from saakh.models.referrer_page import REFERRER_PAGE_LIFETIME, ReferrerPage
 from saakh.models.rep import Rep
 from saakh.models.request import REQUEST_LIFETIME, DeliveryChannel, Request, RequestType
 from saakh.models.sms import OutboundSms, SmsStatus
@@ -66,6 +67,11 @@ class Factory:
             values["request_id"] = request.id
         defaults = {"author_name": CUSTOMER_NAME, "rating": 5, "text": "Clear quote, no surprises."}
         return await self.insert_row(Endorsement, rep_id=rep.id, **defaults | values)
+
+    async def create_referrer_page(self, rep: AnyRow, **values: object) -> AnyRow:
+        expires_at = self._runtime.now + REFERRER_PAGE_LIFETIME
+        defaults = {"token": generate_token(), "expires_at": expires_at}
+        return await self.insert_row(ReferrerPage, rep_id=rep.id, **defaults | values)
 
     async def create_referral(self, rep: AnyRow, **values: object) -> AnyRow:
         defaults = {

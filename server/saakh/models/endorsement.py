@@ -11,6 +11,8 @@ class Endorsement(Record):
     __table_args__ = (
         CheckConstraint("rating BETWEEN 1 AND 5", name="rating_range"),
         Index(None, "rep_id", "created_at", "id"),
+        # The rating summary reads only this index.
+        Index(None, "rep_id", "visible", "rating"),
     )
 
     rep_id: Mapped[RepForeignKey]

@@ -487,6 +487,12 @@ def upgrade() -> None:
         ["rep_id", "created_at", "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_endorsements_rep_id_visible_rating"),
+        "endorsements",
+        ["rep_id", "visible", "rating"],
+        unique=False,
+    )
     op.create_table(
         "referrals",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -768,6 +774,23 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "payment_notices",
+        sa.Column("payout_id", sa.Uuid(), nullable=False),
+        sa.Column("transfer_ref", sa.Text(), nullable=False),
+        sa.Column("rep_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payout_id"],
+            ["payouts.id"],
+            name=op.f("fk_payment_notices_payout_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["rep_id"], ["reps.id"], name=op.f("fk_payment_notices_rep_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("payout_id", "transfer_ref", name=op.f("pk_payment_notices")),
+    )
+    op.create_index(op.f("ix_payment_notices_rep_id"), "payment_notices", ["rep_id"], unique=False)
+    op.create_table(
         "payout_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("payout_id", sa.Uuid(), nullable=False),
@@ -838,6 +861,8 @@ def downgrade() -> None:
         postgresql_where=sa.text("status IN ('pending', 'paid')"),
     )
     op.drop_table("payout_attempts")
+    op.drop_index(op.f("ix_payment_notices_rep_id"), table_name="payment_notices")
+    op.drop_table("payment_notices")
     op.drop_index(
         op.f("ix_conversations_rep_id_last_message_at_referral_id"), table_name="conversations"
     )
@@ -862,6 +887,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_referrals_referrer_page_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_referrer_contact_id"), table_name="referrals")
     op.drop_table("referrals")
+    op.drop_index(op.f("ix_endorsements_rep_id_visible_rating"), table_name="endorsements")
     op.drop_index(op.f("ix_endorsements_rep_id_created_at_id"), table_name="endorsements")
     op.drop_table("endorsements")
     op.drop_index(op.f("ix_requests_sms_id"), table_name="requests")
