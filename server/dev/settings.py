@@ -1,3 +1,5 @@
+from urllib.parse import urlsplit
+
 from pydantic import SecretStr
 
 from saakh.settings import BaseUrl, CommaSeparated, Secret, Settings
@@ -14,3 +16,8 @@ class DevSettings(Settings):
     session_secret: Secret = SecretStr("development-only-session-secret-0123456789")
     hmac_secret: Secret = SecretStr("development-only-hmac-secret-0123456789")
     sms_conversation_numbers: CommaSeparated = ["+919000000001", "+919000000002", "+919000000003"]  # noqa: RUF012
+
+    @property
+    def passkey_web_origins(self) -> list[str]:
+        preview_url = urlsplit(self.preview_url)
+        return [*super().passkey_web_origins, f"{preview_url.scheme}://{preview_url.netloc}"]
