@@ -2,6 +2,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import insert
 
+from saakh.awards.checks import AWARD_TRIGGERS, queue_award_check
 from saakh.events.schemas import Event, EventType, Notification
 from saakh.models.activity import Activity, ActivityKind
 from saakh.runtime import Transaction
@@ -40,3 +41,5 @@ async def record_activity(
     )
     event = Event(type=EVENT_TYPES[kind], referral_id=referral_id, notification=notification)
     transaction.publish_event(rep_id, event)
+    if kind in AWARD_TRIGGERS:
+        await queue_award_check(transaction, rep_id)

@@ -10,6 +10,34 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "award_rules",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "metric",
+            sa.Enum(
+                "endorsement_count",
+                "five_star_count",
+                "referral_count",
+                "paid_payout_count",
+                name="awardmetric",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("threshold", sa.Integer(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_award_rules")),
+    )
+    op.create_table(
+        "company_link_withdrawals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_company_link_withdrawals")),
+    )
+    op.create_table(
         "opt_outs",
         sa.Column("phone_hmac", sa.LargeBinary(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -86,6 +114,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "award_checks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("rep_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["rep_id"], ["reps.id"], name=op.f("fk_award_checks_rep_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_award_checks")),
+    )
+    op.create_index(op.f("ix_award_checks_rep_id"), "award_checks", ["rep_id"], unique=False)
+    op.create_table(
         "awards",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("rep_id", sa.Uuid(), nullable=False),
@@ -104,6 +143,7 @@ def upgrade() -> None:
         sa.Column("rep_id", sa.Uuid(), nullable=False),
         sa.Column("company_id", sa.Text(), nullable=False),
         sa.Column("company_name", sa.Text(), nullable=False),
+        sa.Column("company_city", sa.Text(), nullable=True),
         sa.Column("directory_review_url", sa.Text(), nullable=False),
         sa.Column("map_review_url", sa.Text(), nullable=True),
         sa.Column(
@@ -118,12 +158,17 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["rep_id"], ["reps.id"], name=op.f("fk_company_links_rep_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_company_links")),
         sa.UniqueConstraint("rep_id", name=op.f("uq_company_links_rep_id")),
+    )
+    op.create_index(
+        op.f("ix_company_links_next_sync_at"), "company_links", ["next_sync_at"], unique=False
     )
     op.create_table(
         "contacts",
@@ -920,8 +965,11 @@ def downgrade() -> None:
     op.drop_table("conversation_routes")
     op.drop_index(op.f("ix_contacts_rep_id_sort_name_id"), table_name="contacts")
     op.drop_table("contacts")
+    op.drop_index(op.f("ix_company_links_next_sync_at"), table_name="company_links")
     op.drop_table("company_links")
     op.drop_table("awards")
+    op.drop_index(op.f("ix_award_checks_rep_id"), table_name="award_checks")
+    op.drop_table("award_checks")
     op.drop_index(op.f("ix_sign_in_failures_email_hmac_created_at"), table_name="sign_in_failures")
     op.drop_table("sign_in_failures")
     op.drop_index(op.f("ix_sign_in_codes_ip_address_hmac_created_at"), table_name="sign_in_codes")
@@ -930,3 +978,5 @@ def downgrade() -> None:
     op.drop_table("reserved_slugs")
     op.drop_table("reps")
     op.drop_table("opt_outs")
+    op.drop_table("company_link_withdrawals")
+    op.drop_table("award_rules")
