@@ -22,6 +22,15 @@ const DEVICE_LIBRARY_IMPORTS = {
   message: 'Import device libraries in src/adapters/ only.',
 };
 
+// Node and Chromium have these, so neither Jest nor the preview would fail.
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+].map(entry => ({ ...entry, message: 'Hermes does not implement it.' }));
+
 module.exports = [
   {
     ignores: [
@@ -46,6 +55,7 @@ module.exports = [
         'error',
         { patterns: [DEV_IMPORTS, DEVICE_LIBRARY_IMPORTS] },
       ],
+      'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES],
       'react-native/no-color-literals': 'error',
     },
   },
