@@ -16,12 +16,16 @@ class ReferralStatus(StrEnum):
     LOST = auto()
 
 
+OPEN_STATUSES = (ReferralStatus.NEW, ReferralStatus.CONTACTED)
+
+
 class Referral(OfferColumns, Record):
     __tablename__ = "referrals"
     __table_args__ = (
         Index(None, "rep_id", "created_at", "id"),
         Index(None, "rep_id", "status", "created_at", "id"),
         Index(None, "rep_id", "lead_phone", "created_at"),
+        Index(None, "rep_id", "follow_up_at", "id"),
     )
 
     rep_id: Mapped[RepForeignKey]
@@ -41,6 +45,7 @@ class Referral(OfferColumns, Record):
     referrer_upi: Mapped[str | None]
     lead_name: Mapped[str]
     lead_phone: Mapped[str]
+    # Submitted with the lead. rep_note is what the rep writes afterwards.
     note: Mapped[str | None]
     is_duplicate: Mapped[bool] = mapped_column(default=False)
     is_self_referred: Mapped[bool] = mapped_column(default=False)
@@ -49,4 +54,5 @@ class Referral(OfferColumns, Record):
     contacted_at: Mapped[datetime | None]
     sold_at: Mapped[datetime | None]
     rep_note: Mapped[str] = mapped_column(default="")
+    # Applies only while the status is open. Closing keeps it, so that an undo restores it.
     follow_up_at: Mapped[datetime | None]

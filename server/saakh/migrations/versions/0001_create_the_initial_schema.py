@@ -618,6 +618,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_referrals_rep_id_follow_up_at_id"),
+        "referrals",
+        ["rep_id", "follow_up_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_referrals_rep_id_lead_phone_created_at"),
         "referrals",
         ["rep_id", "lead_phone", "created_at"],
@@ -928,6 +934,7 @@ def downgrade() -> None:
     op.drop_table("activities")
     op.drop_index(op.f("ix_referrals_rep_id_status_created_at_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_rep_id_lead_phone_created_at"), table_name="referrals")
+    op.drop_index(op.f("ix_referrals_rep_id_follow_up_at_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_rep_id_created_at_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_referrer_page_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_referrer_contact_id"), table_name="referrals")
