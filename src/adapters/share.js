@@ -5,7 +5,7 @@ import { captureRef } from 'react-native-view-shot';
 
 /**
  * Every method opens the system share sheet and resolves to false when the user
- * dismisses it. `fileName` includes the extension.
+ * dismisses it, which only iOS reports. `fileName` includes the extension.
  */
 export const share = {
   /** @param {string} message */
@@ -40,7 +40,8 @@ export const share = {
 
 async function openShareSheet(options) {
   const { success } = await Share.open({ ...options, failOnCancel: false });
-  return success;
+  // The Android module also reports success=false after most completed shares.
+  return success || Platform.OS === 'android';
 }
 
 function buildFileOptions(fileName, mimeType, base64) {
