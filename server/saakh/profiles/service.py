@@ -10,6 +10,7 @@ from saakh.models.rep import Photo, Rep
 from saakh.profiles.schemas import ProfileInput, ProfileOutput
 from saakh.profiles.slugs import reserve_slug
 from saakh.runtime import Reader, Transaction
+from saakh.templates.starters import create_starter_templates
 
 SELECT_PROFILE = (
     select(Rep, Photo.id.label("photo_id"), CompanyLink.company_name)
@@ -40,5 +41,6 @@ async def update_profile(
     slug = (await lock_rep(transaction, rep_id)).slug
     if slug is None:
         slug = await reserve_slug(transaction, profile.name)
+        await create_starter_templates(transaction, rep_id, profile.name)
     await transaction.execute(update(Rep).where(Rep.id == rep_id).values(dict(profile, slug=slug)))
     return await get_profile(transaction, rep_id)

@@ -6,6 +6,7 @@ from slugify import slugify
 from sqlalchemy.dialects.postgresql import insert
 
 from saakh.models.rep import ReservedSlug
+from saakh.profiles.devanagari import respell_devanagari
 from saakh.runtime import Transaction
 
 MAX_BASE_LENGTH = 40
@@ -15,7 +16,10 @@ INSERT_SLUG = insert(ReservedSlug).on_conflict_do_nothing().returning(ReservedSl
 
 
 def build_base_slug(name: str) -> str:
-    return slugify(name, max_length=MAX_BASE_LENGTH, word_boundary=True) or FALLBACK_BASE
+    slug = slugify(
+        respell_devanagari(name), max_length=MAX_BASE_LENGTH, word_boundary=True, save_order=True
+    )
+    return slug or FALLBACK_BASE
 
 
 async def reserve_slug(transaction: Transaction, name: str) -> str:

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from saakh.models.company import CompanyLink, CompanyLinkStatus
@@ -102,3 +104,10 @@ async def test_unconnected_company_is_not_named(client, factory, rep, status):
     await create_company_link(factory, rep, status)
 
     assert (await get_profile(client))["companyName"] is None
+
+
+async def test_only_the_first_save_creates_starter_templates(new_client):
+    await asyncio.gather(*[new_client.put("/profile", json=PRIYA) for _ in range(3)])
+
+    templates = (await new_client.get("/templates")).json()["items"]
+    assert sorted(template["type"] for template in templates) == ["endorsement", "referral"]
