@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from saakh.error_handlers import ErrorBody, register_error_handlers
+from saakh.events.hub import EventHub
 from saakh.middleware.body_limit import BodyLimitMiddleware
 from saakh.providers import Providers
 from saakh.routers import ROUTERS
@@ -16,10 +17,12 @@ from saakh.settings import Settings
 
 def create_app(settings: Settings, providers: Providers) -> FastAPI:
     runtime = Runtime(settings, providers)
+    event_hub = EventHub(runtime.redis, runtime.event_channel)
 
     @asynccontextmanager
     async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with event_hub.run_in_background():
+            yield
         await runtime.close()
 
     app = FastAPI(
@@ -33,6 +36,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
         responses={"4XX": {"model": ErrorBody}, "503": {"model": ErrorBody}},
     )
     app.state.runtime = runtime
+    app.state.event_hub = event_hub
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     for router in ROUTERS:

@@ -9,18 +9,23 @@ class EventType(StrEnum):
     COMPANY_LINK_UPDATED = "company_link.updated"
     CONVERSATION_UPDATED = "conversation.updated"
     ENDORSEMENT_CREATED = "endorsement.created"
+    HEARTBEAT = "heartbeat"
     MESSAGE_RECEIVED = "message.received"
     PAYOUT_UPDATED = "payout.updated"
     REFERRAL_CREATED = "referral.created"
     REQUEST_OPENED = "request.opened"
     SESSION_REVOKED = "session.revoked"
     SMS_UPDATED = "sms.updated"
+    # Earlier events may have been lost, so the app refetches everything.
+    STREAM_STARTED = "stream.started"
 
 
 class Notification(Schema):
     id: UUID
     title: str
     body: str
+    # The deep link that a press opens.
+    url: str
 
 
 class Event(Schema):
@@ -29,6 +34,10 @@ class Event(Schema):
     type: EventType
     referral_id: UUID | None = None
     notification: Notification | None = None
+
+
+class SocketCredentials(Schema):
+    token: str
 
 
 class EventEnvelope(Schema):

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from saakh.models.base import Base, Record, RepForeignKey
@@ -32,7 +32,11 @@ class Conversation(Base):
     """The Inbox row of a referral that has messages."""
 
     __tablename__ = "conversations"
-    __table_args__ = (Index(None, "rep_id", "last_message_at", "referral_id"),)
+    __table_args__ = (
+        Index(None, "rep_id", "last_message_at", "referral_id"),
+        Index("ix_conversations_unread", "rep_id", postgresql_where=text("unread_count > 0")),
+        Index(None, "email_due_at", postgresql_where=text("email_due_at IS NOT NULL")),
+    )
 
     referral_id: Mapped[UUID] = mapped_column(
         ForeignKey("referrals.id", ondelete="CASCADE"), primary_key=True
@@ -43,15 +47,18 @@ class Conversation(Base):
     )
     last_message_at: Mapped[datetime]
     unread_count: Mapped[int] = mapped_column(default=0)
+    # When to e-mail the rep about unread replies. NULL once they are read or e-mailed.
+    email_due_at: Mapped[datetime | None]
 
 
 class ConversationRoute(Base):
     """Assigns a (conversation number, lead phone) pair to one rep, permanently."""
 
     __tablename__ = "conversation_routes"
-    __table_args__ = (UniqueConstraint("rep_id", "lead_phone_hmac"),)
 
     lead_phone_hmac: Mapped[bytes] = mapped_column(primary_key=True)
     conversation_number: Mapped[str] = mapped_column(primary_key=True)
     # NULL after account deletion; the row stays so that the pair is never reassigned.
-    rep_id: Mapped[UUID | None] = mapped_column(ForeignKey("reps.id", ondelete="SET NULL"))
+    rep_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("reps.id", ondelete="SET NULL"), index=True
+    )

@@ -45,6 +45,15 @@ class OutboundSms(Record):
     sent_at: Mapped[datetime | None]
 
 
+class InboundSms(Base):
+    """The id of a processed inbound text, so that a repeated webhook changes nothing."""
+
+    __tablename__ = "inbound_sms"
+
+    provider_id: Mapped[str] = mapped_column(primary_key=True)
+    created_at: Mapped[datetime] = mapped_column(index=True)
+
+
 class OptOut(Base):
     __tablename__ = "opt_outs"
 

@@ -67,3 +67,8 @@ async def record_delivery_status(
         statement = statement.values(sent_at=func.coalesce(OutboundSms.sent_at, transaction.now))
     if rep_id := (await transaction.execute(statement)).scalar():
         transaction.publish_event(rep_id, Event(type=EventType.SMS_UPDATED))
+
+
+async def record_receipt(transaction: Transaction, sms_id: UUID, status: SmsStatus) -> None:
+    failure_reason = SmsFailureReason.UNDELIVERED if status is SmsStatus.FAILED else None
+    await record_delivery_status(transaction, sms_id, status, failure_reason)

@@ -3,9 +3,9 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import delete, select, update
 
-from saakh.models.sms import OutboundSms, SmsFailureReason, SmsStatus
+from saakh.models.sms import InboundSms, OutboundSms, SmsFailureReason, SmsStatus
 from saakh.providers.sms import SmsGatewayUnavailableError, SmsRejectedError, SmsResultUnknownError
 from saakh.runtime import AnyRow, Runtime
 from saakh.sms.eligibility import find_opted_out_phones
@@ -15,6 +15,8 @@ from saakh.task_registry import TaskRegistry
 LEASE_DURATION = timedelta(seconds=60)
 RECOVERY_INTERVAL = timedelta(seconds=15)
 RECOVERY_BATCH_SIZE = 1000
+# Longer than any gateway keeps repeating a webhook.
+INBOUND_ID_RETENTION = timedelta(days=30)
 
 IS_QUEUED = OutboundSms.status == SmsStatus.QUEUED
 IS_UNCLAIMED = IS_QUEUED & OutboundSms.lease_expires_at.is_(None)
@@ -82,10 +84,18 @@ async def fail_sms_with_expired_lease(runtime: Runtime) -> None:
             )
 
 
+async def delete_old_inbound_sms_ids(runtime: Runtime) -> None:
+    async with runtime.begin() as transaction:
+        await transaction.execute(
+            delete(InboundSms).where(InboundSms.created_at < transaction.now - INBOUND_ID_RETENTION)
+        )
+
+
 registry = TaskRegistry(
     row_tasks={SEND_SMS_TASK: send_sms},
     periodic_tasks={
         requeue_unclaimed_sms: RECOVERY_INTERVAL,
         fail_sms_with_expired_lease: RECOVERY_INTERVAL,
+        delete_old_inbound_sms_ids: timedelta(hours=1),
     },
 )

@@ -38,6 +38,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_company_link_withdrawals")),
     )
     op.create_table(
+        "inbound_sms",
+        sa.Column("provider_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("provider_id", name=op.f("pk_inbound_sms")),
+    )
+    op.create_index(op.f("ix_inbound_sms_created_at"), "inbound_sms", ["created_at"], unique=False)
+    op.create_table(
         "opt_outs",
         sa.Column("phone_hmac", sa.LargeBinary(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -209,9 +216,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint(
             "lead_phone_hmac", "conversation_number", name=op.f("pk_conversation_routes")
         ),
-        sa.UniqueConstraint(
-            "rep_id", "lead_phone_hmac", name=op.f("uq_conversation_routes_rep_id_lead_phone_hmac")
-        ),
+    )
+    op.create_index(
+        op.f("ix_conversation_routes_rep_id"), "conversation_routes", ["rep_id"], unique=False
     )
     op.create_table(
         "outbound_sms",
@@ -660,6 +667,7 @@ def upgrade() -> None:
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("referral_id", sa.Uuid(), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["referral_id"],
@@ -672,12 +680,26 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_activities")),
     )
+    op.create_index(
+        op.f("ix_activities_email_due_at"),
+        "activities",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
     op.create_index(op.f("ix_activities_referral_id"), "activities", ["referral_id"], unique=False)
     op.create_index(
         op.f("ix_activities_rep_id_created_at_id"),
         "activities",
         ["rep_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_activities_unread",
+        "activities",
+        ["rep_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_table(
         "messages",
@@ -798,6 +820,7 @@ def upgrade() -> None:
         sa.Column("last_message_id", sa.Uuid(), nullable=False),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("email_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["last_message_id"],
             ["messages.id"],
@@ -816,6 +839,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("referral_id", name=op.f("pk_conversations")),
     )
     op.create_index(
+        op.f("ix_conversations_email_due_at"),
+        "conversations",
+        ["email_due_at"],
+        unique=False,
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_conversations_last_message_id"), "conversations", ["last_message_id"], unique=False
     )
     op.create_index(
@@ -823,6 +853,13 @@ def upgrade() -> None:
         "conversations",
         ["rep_id", "last_message_at", "referral_id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_conversations_unread",
+        "conversations",
+        ["rep_id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
     )
     op.create_table(
         "payment_notices",
@@ -915,9 +952,19 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_payment_notices_rep_id"), table_name="payment_notices")
     op.drop_table("payment_notices")
     op.drop_index(
+        "ix_conversations_unread",
+        table_name="conversations",
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.drop_index(
         op.f("ix_conversations_rep_id_last_message_at_referral_id"), table_name="conversations"
     )
     op.drop_index(op.f("ix_conversations_last_message_id"), table_name="conversations")
+    op.drop_index(
+        op.f("ix_conversations_email_due_at"),
+        table_name="conversations",
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
     op.drop_table("conversations")
     op.drop_index(op.f("ix_payouts_rep_id_status_paid_at_id"), table_name="payouts")
     op.drop_index(
@@ -929,8 +976,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_messages_sms_id"), table_name="messages")
     op.drop_index(op.f("ix_messages_referral_id_created_at_id"), table_name="messages")
     op.drop_table("messages")
+    op.drop_index(
+        "ix_activities_unread", table_name="activities", postgresql_where=sa.text("read_at IS NULL")
+    )
     op.drop_index(op.f("ix_activities_rep_id_created_at_id"), table_name="activities")
     op.drop_index(op.f("ix_activities_referral_id"), table_name="activities")
+    op.drop_index(
+        op.f("ix_activities_email_due_at"),
+        table_name="activities",
+        postgresql_where=sa.text("email_due_at IS NOT NULL"),
+    )
     op.drop_table("activities")
     op.drop_index(op.f("ix_referrals_rep_id_status_created_at_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_rep_id_lead_phone_created_at"), table_name="referrals")
@@ -969,6 +1024,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("status = 'queued'"),
     )
     op.drop_table("outbound_sms")
+    op.drop_index(op.f("ix_conversation_routes_rep_id"), table_name="conversation_routes")
     op.drop_table("conversation_routes")
     op.drop_index(op.f("ix_contacts_rep_id_sort_name_id"), table_name="contacts")
     op.drop_table("contacts")
@@ -985,5 +1041,7 @@ def downgrade() -> None:
     op.drop_table("reserved_slugs")
     op.drop_table("reps")
     op.drop_table("opt_outs")
+    op.drop_index(op.f("ix_inbound_sms_created_at"), table_name="inbound_sms")
+    op.drop_table("inbound_sms")
     op.drop_table("company_link_withdrawals")
     op.drop_table("award_rules")

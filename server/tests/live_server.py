@@ -1,0 +1,38 @@
+"""Real sockets on loopback, for clients that cannot use httpx's ASGI transport."""
+
+import asyncio
+import socket
+from contextlib import asynccontextmanager
+
+import uvicorn
+
+LOOPBACK_HOST = "127.0.0.1"
+TIMEOUT_SECONDS = 30
+POLL_INTERVAL_SECONDS = 0.05
+
+
+def find_free_port():
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        return listener.getsockname()[1]
+
+
+async def wait_until(get_result):
+    """Await get_result() repeatedly, and return its first truthy result."""
+    async with asyncio.timeout(TIMEOUT_SECONDS):
+        while True:
+            if result := await get_result():
+                return result
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+@asynccontextmanager
+async def serve_app(app):
+    """Serve `app`, whose lifespan the caller runs, and yield its host:port."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+        task = asyncio.create_task(server.serve([listener]))
+        try:
+            yield f"{LOOPBACK_HOST}:{listener.getsockname()[1]}"
+        finally:
+            server.should_exit = True
+            await task
