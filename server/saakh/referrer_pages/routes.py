@@ -5,9 +5,10 @@ from fastapi import APIRouter
 
 from saakh.auth.dependencies import RepIdDep
 from saakh.dependencies import TransactionDep
-from saakh.referrer_pages import service
+from saakh.referrer_pages import page_routes, service
 
 router = APIRouter(tags=["referrals"])
+router.include_router(page_routes.router)
 
 
 @router.delete("/referrals/{referral_id}/referrer-page", status_code=HTTPStatus.NO_CONTENT)
