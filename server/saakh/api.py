@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from saakh.error_handlers import ErrorBody, register_error_handlers
 from saakh.events.hub import EventHub
@@ -38,6 +39,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     app.state.runtime = runtime
     app.state.event_hub = event_hub
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=3)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
