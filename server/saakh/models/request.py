@@ -33,6 +33,7 @@ class RequestBatch(Base):
 
     rep_id: Mapped[RepForeignKey] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    type: Mapped[RequestType]
     content_hash: Mapped[bytes]
     recipients: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     created_at: Mapped[datetime]
@@ -61,6 +62,9 @@ class Request(OfferColumns, Record):
         ForeignKey("referrer_pages.id", ondelete="CASCADE"), index=True
     )
     sms_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("outbound_sms.id", ondelete="CASCADE"), index=True
+    )
+    reminder_sms_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("outbound_sms.id", ondelete="CASCADE"), index=True
     )
     # Set if the request failed before any text was queued.

@@ -5,10 +5,10 @@ Select them from REQUESTS_WITH_SMS. REQUEST_STATUS needs the bound parameter `no
 
 from enum import StrEnum, auto
 
-from sqlalchemy import bindparam, case, func, outerjoin
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, case, func, outerjoin
 
 from saakh.models.request import DeliveryChannel, Request
-from saakh.models.sms import OutboundSms, SmsStatus
+from saakh.models.sms import OutboundSms, SmsFailureReason, SmsStatus
 
 
 class RequestStatus(StrEnum):
@@ -40,3 +40,10 @@ REQUEST_STATUS = case(
     (OutboundSms.status == SmsStatus.QUEUED, RequestStatus.QUEUED.value),
     else_=RequestStatus.SENT.value,
 )
+
+
+def build_arrival_condition(
+    failure_reason: SQLColumnExpression[SmsFailureReason | None],
+) -> ColumnElement[bool]:
+    """Match the texts that arrived or may have: all but the definite failures."""
+    return failure_reason.is_(None) | (failure_reason == SmsFailureReason.UNKNOWN_RESULT)

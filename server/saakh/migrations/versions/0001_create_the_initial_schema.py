@@ -367,6 +367,11 @@ def upgrade() -> None:
         "request_batches",
         sa.Column("rep_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("endorsement", "referral", name="requesttype", native_enum=False, length=32),
+            nullable=False,
+        ),
         sa.Column("content_hash", sa.LargeBinary(), nullable=False),
         sa.Column("recipients", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -441,6 +446,7 @@ def upgrade() -> None:
         ),
         sa.Column("referrer_page_id", sa.Uuid(), nullable=True),
         sa.Column("sms_id", sa.Uuid(), nullable=True),
+        sa.Column("reminder_sms_id", sa.Uuid(), nullable=True),
         sa.Column(
             "failure_reason",
             sa.Enum(
@@ -484,6 +490,12 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
+            ["reminder_sms_id"],
+            ["outbound_sms.id"],
+            name=op.f("fk_requests_reminder_sms_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
             ["rep_id"], ["reps.id"], name=op.f("fk_requests_rep_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
@@ -495,6 +507,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_requests_contact_id"), "requests", ["contact_id"], unique=False)
     op.create_index(
         op.f("ix_requests_referrer_page_id"), "requests", ["referrer_page_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_requests_reminder_sms_id"), "requests", ["reminder_sms_id"], unique=False
     )
     op.create_index(
         op.f("ix_requests_rep_id_created_at_id"),
@@ -1000,6 +1015,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_requests_sms_id"), table_name="requests")
     op.drop_index(op.f("ix_requests_rep_id_recipient_phone_created_at"), table_name="requests")
     op.drop_index(op.f("ix_requests_rep_id_created_at_id"), table_name="requests")
+    op.drop_index(op.f("ix_requests_reminder_sms_id"), table_name="requests")
     op.drop_index(op.f("ix_requests_referrer_page_id"), table_name="requests")
     op.drop_index(op.f("ix_requests_contact_id"), table_name="requests")
     op.drop_table("requests")
