@@ -9,6 +9,7 @@ from saakh.activity.tasks import registry as activity_tasks
 from saakh.auth.tasks import registry as auth_tasks
 from saakh.awards.tasks import registry as award_tasks
 from saakh.companies.tasks import registry as company_tasks
+from saakh.payout_accounts.tasks import registry as payout_account_tasks
 from saakh.payouts.tasks import registry as payout_tasks
 from saakh.providers import Providers
 from saakh.providers.task_queue import create_celery
@@ -16,7 +17,15 @@ from saakh.runtime import Runtime
 from saakh.settings import Settings
 from saakh.sms.tasks import registry as sms_tasks
 
-REGISTRIES = [activity_tasks, auth_tasks, award_tasks, company_tasks, payout_tasks, sms_tasks]
+REGISTRIES = [
+    activity_tasks,
+    auth_tasks,
+    award_tasks,
+    company_tasks,
+    payout_account_tasks,
+    payout_tasks,
+    sms_tasks,
+]
 ROW_TASKS = {name: task for registry in REGISTRIES for name, task in registry.row_tasks.items()}
 PERIODIC_TASKS = {
     task.__name__: task for registry in REGISTRIES for task in registry.periodic_tasks

@@ -1,4 +1,4 @@
-"""The payouts that follow from a referral and its sale."""
+"""The payouts that follow from a referral and its sale. Callers hold lock_rep."""
 
 from uuid import UUID
 
@@ -12,6 +12,7 @@ from saakh.offers.schemas import Offer
 from saakh.payouts.errors import SalePayoutStartedError
 from saakh.runtime import AnyRow, Transaction
 
+STARTED_STATUSES = (PayoutStatus.PROCESSING, PayoutStatus.PAID)
 # The status that a payout returns to when its cancellation or manual record is undone.
 UNPAID_STATUS = case((Payout.attempt_number == 0, PayoutStatus.DUE), else_=PayoutStatus.FAILED)
 
@@ -63,11 +64,8 @@ async def find_last_paid_upi(transaction: Transaction, referral: AnyRow) -> str 
 
 async def cancel_sale_payout(transaction: Transaction, referral_id: UUID) -> None:
     is_sale_payout = (Payout.referral_id == referral_id) & (Payout.kind == PayoutKind.SALE)
-    # FOR UPDATE keeps start_payout from running between this check and the update.
-    result = await transaction.execute(
-        select(Payout.status).where(is_sale_payout).with_for_update()
-    )
-    if result.scalar() in (PayoutStatus.PROCESSING, PayoutStatus.PAID):
+    result = await transaction.execute(select(Payout.status).where(is_sale_payout))
+    if result.scalar() in STARTED_STATUSES:
         raise SalePayoutStartedError
     await transaction.execute(
         update(Payout)

@@ -6,13 +6,6 @@ from saakh.payouts.creation import cancel_sale_payout, create_payout
 from saakh.payouts.errors import SalePayoutStartedError
 from saakh.payouts.queries import list_referral_payouts
 
-AMOUNTS = {"referral_amount": 50_000, "sale_amount": 200_000}
-
-
-@pytest.fixture
-async def referral(factory, rep):
-    return await factory.create_referral(rep, mode=PayoutMode.HYBRID, **AMOUNTS)
-
 
 async def create_payouts(runtime, referral, *kinds):
     async with runtime.begin() as transaction:
@@ -36,7 +29,9 @@ async def undo_sale(runtime, referral):
     ],
 )
 async def test_offer_snapshot_selects_the_payouts(runtime, factory, rep, mode, expected):
-    referral = await factory.create_referral(rep, mode=mode, **AMOUNTS)
+    referral = await factory.create_referral(
+        rep, mode=mode, referral_amount=50_000, sale_amount=200_000
+    )
 
     payouts = await create_payouts(runtime, referral, *PayoutKind)
 
