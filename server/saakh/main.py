@@ -5,6 +5,7 @@ from saakh.providers import Providers
 from saakh.providers.clock import SystemClock
 from saakh.providers.http_directory import DirectorySettings, create_directory_provider
 from saakh.providers.http_payout import PayoutGatewaySettings, create_payout_provider
+from saakh.providers.kannel import create_sms_provider
 from saakh.providers.smtp import SmtpEmailProvider, SmtpSettings
 from saakh.providers.task_queue import CeleryTaskQueue
 from saakh.settings import Settings
@@ -15,7 +16,7 @@ providers = Providers(
     clock=SystemClock(),
     task_queue=CeleryTaskQueue(settings),
     email=SmtpEmailProvider(SmtpSettings()),
-    sms=None,
+    sms=create_sms_provider(),
     payout=create_payout_provider(PayoutGatewaySettings()),
     directory=create_directory_provider(DirectorySettings()),
 )
