@@ -26,10 +26,10 @@ async def wait_until(get_result):
 
 
 @asynccontextmanager
-async def serve_app(app):
+async def serve_app(app, port=0):
     """Serve `app`, whose lifespan the caller runs, and yield its host:port."""
     server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
+    with socket.create_server((LOOPBACK_HOST, port)) as listener:
         task = asyncio.create_task(server.serve([listener]))
         try:
             yield f"{LOOPBACK_HOST}:{listener.getsockname()[1]}"
