@@ -1,0 +1,20 @@
+from http import HTTPStatus
+from typing import Annotated
+
+from fastapi import APIRouter, Body
+from sqlalchemy import update
+
+from saakh.dependencies import TransactionDep
+from saakh.models.request import Request
+
+router = APIRouter()
+
+
+@router.post("/expired-tokens", status_code=HTTPStatus.NO_CONTENT)
+async def expire_token(
+    transaction: TransactionDep, token: Annotated[str, Body(embed=True)]
+) -> None:
+    """Expire the request of `token` now instead of after 30 days."""
+    await transaction.execute(
+        update(Request).where(Request.token == token).values(expires_at=transaction.now)
+    )
