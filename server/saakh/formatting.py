@@ -19,11 +19,16 @@ def format_rupees(amount: int, symbol: str = "₹") -> str:
     return symbol + format_decimal(amount // PAISE_PER_RUPEE, locale="en_IN")
 
 
-def get_first_name(name: str) -> str:
-    """Return the first word of `name` that is not an honorific, initial or number, or ""."""
-    words = [
+def split_name(name: str) -> list[str]:
+    """Return the words of `name` that are not an honorific or a number."""
+    return [
         word
         for word in name.replace(".", " ").replace(",", " ").split()
         if word.casefold() not in HONORIFICS and not NUMBER_FRAGMENT.fullmatch(word)
     ]
+
+
+def get_first_name(name: str) -> str:
+    """Return the first word of `name` that is not an honorific, initial or number, or ""."""
+    words = split_name(name)
     return next((word for word in words if len(word) > 1), "".join(words))

@@ -52,7 +52,9 @@ SELECT_FUNNEL = (
 )
 
 # One person may type their name differently each time, so the latest spelling is shown.
-REFERRER_NAMES = func.array_agg(aggregate_order_by(Referral.referrer_name, Referral.created_at.desc()))
+REFERRER_NAMES = func.array_agg(
+    aggregate_order_by(Referral.referrer_name, Referral.created_at.desc())
+)
 SELECT_TOP_REFERRERS = (
     select(
         REFERRER_NAMES[1].label("name"),

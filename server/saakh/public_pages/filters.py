@@ -3,10 +3,11 @@
 import re
 from datetime import datetime
 
-from saakh.formatting import INDIA_TIME_ZONE, format_rupees, get_first_name
+from saakh.formatting import INDIA_TIME_ZONE, format_rupees, get_first_name, split_name
 from saakh.validation.upi import mask_upi_id
 
-AVATAR_TINTS = ("teal", "green", "amber", "blue", "violet")
+# The order matches the app's Avatar, so that a name has one tint in both.
+AVATAR_TINTS = ("violet", "blue", "green", "amber", "teal")
 LETTER = re.compile(r"[^\W\d_]")
 
 
@@ -20,7 +21,7 @@ def get_short_name(name: str) -> str:
 
 
 def get_initials(name: str) -> str:
-    letters = [match[0] for word in name.split() if (match := LETTER.search(word))]
+    letters = [match[0] for word in split_name(name) if (match := LETTER.search(word))]
     return "".join(letters[:1] + letters[1:][-1:]).upper()
 
 
