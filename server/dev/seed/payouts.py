@@ -15,6 +15,7 @@ from saakh.models.payout import (
     PayoutStatus,
     TransferStatus,
 )
+from saakh.payouts.settlement import FAILURE_DESCRIPTIONS
 
 TIME_TO_PAYMENT = timedelta(days=1)
 # The worker settles the processing payout after this delay.
@@ -67,7 +68,7 @@ def record_payment(batch: SeedBatch, payout: SeedRow, method: PaymentMethod) -> 
         ActivityKind.PAYOUT_PAID,
         paid_at,
         title=f"{format_rupees(payout['amount'])} paid to {payout['payee_name']}",
-        body=f"Reference {reference}",
+        body=f"Their reward for the {payout['kind']} has reached them.",
         referral_id=payout["referral_id"],
     )
 
@@ -86,7 +87,7 @@ def record_failure(batch: SeedBatch, payout: SeedRow) -> None:
         ActivityKind.PAYOUT_FAILED,
         failed_at,
         title=f"{format_rupees(payout['amount'])} to {payout['payee_name']} failed",
-        body="The bank declined it.",
+        body=FAILURE_DESCRIPTIONS[payout["failure_reason"]],
         referral_id=payout["referral_id"],
     )
 
