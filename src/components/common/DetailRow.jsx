@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, SPACING } from '../../theme';
+import AppText from './AppText';
+
+/** A label and its value, on one line of a Card. */
+export default function DetailRow({ label, value }) {
+  return (
+    <View accessible style={styles.row}>
+      <AppText color={COLORS.textSecondary} style={styles.label}>
+        {label}
+      </AppText>
+      <AppText variant="bodyStrong" align="right" style={styles.value}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  label: { maxWidth: '50%' },
+  value: { flex: 1 },
+});

@@ -1,0 +1,4 @@
+export { COLORS, GRADIENTS, TINTS } from './colors';
+export { SHADOWS } from './shadows';
+export { RADII, SIZES, SPACING } from './spacing';
+export { FONTS, TYPOGRAPHY } from './typography';
