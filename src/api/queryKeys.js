@@ -1,0 +1,23 @@
+/** Root keys. A query appends its parameters, so invalidating a root covers all of them. */
+export const QUERY_KEYS = {
+  account: ['account'],
+  activity: ['activity'],
+  awards: ['awards'],
+  capabilities: ['capabilities'],
+  company: ['company'],
+  contacts: ['contacts'],
+  conversations: ['conversations'],
+  endorsements: ['endorsements'],
+  home: ['home'],
+  insights: ['insights'],
+  messages: ['messages'],
+  passkeys: ['passkeys'],
+  payoutAccount: ['payoutAccount'],
+  payouts: ['payouts'],
+  payoutSettings: ['payoutSettings'],
+  profile: ['profile'],
+  referrals: ['referrals'],
+  requests: ['requests'],
+  templates: ['templates'],
+  unreadCounts: ['unreadCounts'],
+};

@@ -1,0 +1,43 @@
+/** Deep links, such as saakh://referrals/ID. A link opens a screen and never changes data. */
+export const LINKING = {
+  prefixes: ['saakh://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: {
+        screens: {
+          Home: 'home',
+          Referrals: 'referrals',
+          Inbox: 'inbox',
+          Me: 'me',
+        },
+      },
+      Activity: 'activity',
+      AddReferral: 'add-referral',
+      Awards: 'awards',
+      BatchResults: 'request-batches/:batchId',
+      Company: 'company',
+      Compose: 'compose',
+      ContactForm: 'contact-form',
+      Contacts: 'contacts',
+      Conversation: 'referrals/:referralId/messages',
+      EditProfile: 'edit-profile',
+      Endorsements: 'endorsements',
+      Insights: 'insights',
+      Passkeys: 'passkeys',
+      PayoutAccount: 'payout-account',
+      PayoutDetail: 'payouts/:payoutId',
+      Payouts: 'payouts',
+      PayoutSettings: 'payout-settings',
+      Privacy: 'privacy',
+      ReferralDetail: 'referrals/:referralId',
+      RequestQrCode: 'request-qr-code',
+      Requests: 'requests',
+      Settings: 'settings',
+      ShareEndorsement: 'share-endorsement',
+      ShareProfile: 'share-profile',
+      TemplateForm: 'template-form',
+      Templates: 'templates',
+    },
+  },
+};
