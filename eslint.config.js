@@ -65,6 +65,8 @@ module.exports = [
   },
   {
     files: ['{__tests__,benchmarks,dev,e2e,scripts,server}/**/*.{js,jsx}'],
-    languageOptions: { globals: { ...globals.browser, ...globals.node } },
+    languageOptions: {
+      globals: { ...globals.browser, ...globals.node, ...globals.jest },
+    },
   },
 ];

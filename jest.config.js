@@ -13,12 +13,31 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
+function buildProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    roots: ['<rootDir>/__tests__', '<rootDir>/dev', '<rootDir>/src'],
+    testMatch: ['**/*.test.{js,jsx}'],
+    setupFiles: ['<rootDir>/__tests__/support/mockNativeModules.js'],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUpTests.js'],
+    // The package's CommonJS build crashes under Jest.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    transform: {
+      '\\.(js|jsx|mjs|ts|tsx)$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform } },
+      ],
+    },
+    transformIgnorePatterns: [
+      `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+    ],
+  };
+}
+
 module.exports = {
-  preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/__tests__', '<rootDir>/dev', '<rootDir>/src'],
-  testMatch: ['**/*.test.{js,jsx}'],
-  transform: { '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' },
-  transformIgnorePatterns: [
-    `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
-  ],
+  projects: [buildProject('android'), buildProject('ios')],
+  // On a cold cache, the first render of a file also compiles React Native's lazy modules.
+  testTimeout: 120_000,
 };

@@ -1,0 +1,6 @@
+import { captureQueryStates } from './capture';
+
+captureQueryStates('payout-settings', {
+  path: '/payout-settings',
+  apiPath: '/payout-settings',
+});
