@@ -21,6 +21,8 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
+      // Phones draw text without subpixel color or hinting.
+      args: ['--disable-lcd-text', '--font-render-hinting=none'],
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
     },
   },

@@ -84,10 +84,7 @@ function OpenSheet({ title, onClose, children }) {
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            { paddingBottom: insets.bottom + SPACING.lg },
-          ]}
+          style={styles.content}
         >
           <View style={styles.titleRow}>
             <AppText role="heading" variant="header" style={styles.title}>
@@ -102,6 +99,7 @@ function OpenSheet({ title, onClose, children }) {
             />
           </View>
           {children}
+          <View style={{ height: insets.bottom }} />
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>
