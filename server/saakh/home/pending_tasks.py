@@ -1,13 +1,14 @@
-"""What the rep should do next: the latest few tasks of each kind, read in one statement."""
+"""What the rep should do next: the latest few tasks of each kind."""
 
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     JSON,
     ColumnElement,
     SQLColumnExpression,
+    and_,
     bindparam,
     func,
     literal,
@@ -18,13 +19,15 @@ from sqlalchemy import (
 
 from saakh.home.schemas import PendingTaskKind, PendingTaskOutput
 from saakh.models.message import Conversation
-from saakh.models.payout import PAYABLE_STATUSES, Payout
-from saakh.models.referral import OPEN_STATUSES, Referral, ReferralStatus
-from saakh.runtime import AnySelect, Reader
+from saakh.models.payout import IS_OWED, Payout, PayoutStatus
+from saakh.models.referral import IS_OPEN, Referral, ReferralStatus
+from saakh.runtime import AnySelect
 
 MAX_TASKS_PER_KIND = 3
 PRIORITIES = {kind: index for index, kind in enumerate(PendingTaskKind)}
 
+# Written as a subset of IS_OWED, so that it can use that partial index.
+IS_PAYABLE = and_(IS_OWED, Payout.status != PayoutStatus.PROCESSING)
 NULL_JSON = null().cast(JSON)
 PAYOUT_JSON = func.json_build_object(
     "kind", Payout.kind, "status", Payout.status, "amount", Payout.amount
@@ -50,13 +53,13 @@ def select_latest_tasks(
     )
 
 
-SELECT_PENDING_TASKS = union_all(
+PENDING_TASKS = union_all(
     select_latest_tasks(PendingTaskKind.UNREAD_REPLY, Conversation.last_message_at)
     .join_from(Conversation, Referral)
     .where(Conversation.rep_id == bindparam("rep_id"), Conversation.unread_count > 0),
     select_latest_tasks(PendingTaskKind.DUE_FOLLOW_UP, Referral.follow_up_at).where(
         Referral.rep_id == bindparam("rep_id"),
-        Referral.status.in_(OPEN_STATUSES),
+        IS_OPEN,
         Referral.follow_up_at <= bindparam("now"),
     ),
     # A new lead with a follow-up is listed only when that follow-up is due.
@@ -67,11 +70,9 @@ SELECT_PENDING_TASKS = union_all(
     ),
     select_latest_tasks(PendingTaskKind.DUE_PAYOUT, Payout.created_at, PAYOUT_JSON)
     .join_from(Payout, Referral)
-    .where(Payout.rep_id == bindparam("rep_id"), Payout.status.in_(PAYABLE_STATUSES)),
-)
+    .where(Payout.rep_id == bindparam("rep_id"), IS_PAYABLE),
+).subquery("tasks")
 
 
-async def list_pending_tasks(reader: Reader, rep_id: UUID) -> list[PendingTaskOutput]:
-    result = await reader.execute(SELECT_PENDING_TASKS, {"rep_id": rep_id, "now": reader.now})
-    tasks = [PendingTaskOutput.model_validate(row) for row in result]
+def sort_tasks(tasks: Iterable[PendingTaskOutput]) -> list[PendingTaskOutput]:
     return sorted(tasks, key=lambda task: (PRIORITIES[task.kind], -task.occurred_at.timestamp()))

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from saakh.models.base import Record, RepForeignKey
@@ -17,6 +17,8 @@ class ReferralStatus(StrEnum):
 
 
 OPEN_STATUSES = (ReferralStatus.NEW, ReferralStatus.CONTACTED)
+# Literal SQL, because PostgreSQL does not match bound parameters to a partial index.
+IS_OPEN = text("referrals.status IN ('new', 'contacted')")
 
 
 class Referral(OfferColumns, Record):
@@ -25,7 +27,7 @@ class Referral(OfferColumns, Record):
         Index(None, "rep_id", "created_at", "id"),
         Index(None, "rep_id", "status", "created_at", "id"),
         Index(None, "rep_id", "lead_phone", "created_at"),
-        Index(None, "rep_id", "follow_up_at", "id"),
+        Index("ix_referrals_open", "rep_id", "follow_up_at", "id", postgresql_where=IS_OPEN),
     )
 
     rep_id: Mapped[RepForeignKey]

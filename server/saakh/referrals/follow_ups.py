@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select, update
 
 from saakh.errors import InvalidInputError, NotFoundError
-from saakh.models.referral import OPEN_STATUSES, Referral
+from saakh.models.referral import IS_OPEN, Referral
 from saakh.pagination import KeysetQuery, Page, PageParams
 from saakh.referrals.schemas import FollowUpOutput
 from saakh.runtime import Reader, Transaction
@@ -21,7 +21,7 @@ SELECT_UPCOMING_FOLLOW_UPS = select(
 ).where(
     Referral.rep_id == bindparam("rep_id"),
     Referral.follow_up_at > bindparam("now"),
-    Referral.status.in_(OPEN_STATUSES),
+    IS_OPEN,
 )
 UPCOMING_FOLLOW_UPS = KeysetQuery(
     FollowUpOutput,

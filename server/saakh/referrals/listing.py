@@ -5,8 +5,8 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, func, or_, select, true
 
-from saakh.models.payout import Payout, PayoutStatus
-from saakh.models.referral import OPEN_STATUSES, Referral, ReferralStatus
+from saakh.models.payout import IS_OWED, Payout, PayoutStatus
+from saakh.models.referral import IS_OPEN, Referral, ReferralStatus
 from saakh.pagination import KeysetQuery, Page, PageParams
 from saakh.referrals.schemas import ReferralOutput, ReferralSummaryOutput
 from saakh.runtime import Reader
@@ -19,10 +19,10 @@ PHONE_PUNCTUATION = re.compile(r"[\s()+-]")
 IS_PAID = Payout.status == PayoutStatus.PAID
 PAYOUT_TOTALS = (
     select(
-        func.coalesce(func.sum(Payout.amount).filter(~IS_PAID), 0).label("due_amount"),
+        func.coalesce(func.sum(Payout.amount).filter(IS_OWED), 0).label("due_amount"),
         func.coalesce(func.sum(Payout.amount).filter(IS_PAID), 0).label("paid_amount"),
     )
-    .where(Payout.referral_id == Referral.id, Payout.status != PayoutStatus.CANCELLED)
+    .where(Payout.referral_id == Referral.id)
     .lateral()
 )
 HAS_WARNING = or_(Referral.is_duplicate, Referral.is_self_referred, Referral.is_forwarded)
@@ -64,7 +64,7 @@ def build_list_query(
 ) -> KeysetQuery[ReferralSummaryOutput]:
     statement = SELECT_SUMMARIES
     if status == "open":
-        statement = statement.where(Referral.status.in_(OPEN_STATUSES))
+        statement = statement.where(IS_OPEN)
     elif status:
         statement = statement.where(Referral.status == status)
     if has_search_term:

@@ -628,6 +628,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("request_id", name=op.f("uq_referrals_request_id")),
     )
     op.create_index(
+        "ix_referrals_open",
+        "referrals",
+        ["rep_id", "follow_up_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("referrals.status IN ('new', 'contacted')"),
+    )
+    op.create_index(
         op.f("ix_referrals_referrer_contact_id"), "referrals", ["referrer_contact_id"], unique=False
     )
     op.create_index(
@@ -637,12 +644,6 @@ def upgrade() -> None:
         op.f("ix_referrals_rep_id_created_at_id"),
         "referrals",
         ["rep_id", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        op.f("ix_referrals_rep_id_follow_up_at_id"),
-        "referrals",
-        ["rep_id", "follow_up_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -1004,10 +1005,14 @@ def downgrade() -> None:
     op.drop_table("activities")
     op.drop_index(op.f("ix_referrals_rep_id_status_created_at_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_rep_id_lead_phone_created_at"), table_name="referrals")
-    op.drop_index(op.f("ix_referrals_rep_id_follow_up_at_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_rep_id_created_at_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_referrer_page_id"), table_name="referrals")
     op.drop_index(op.f("ix_referrals_referrer_contact_id"), table_name="referrals")
+    op.drop_index(
+        "ix_referrals_open",
+        table_name="referrals",
+        postgresql_where=sa.text("referrals.status IN ('new', 'contacted')"),
+    )
     op.drop_table("referrals")
     op.drop_index(op.f("ix_endorsements_rep_id_visible_rating"), table_name="endorsements")
     op.drop_index(op.f("ix_endorsements_rep_id_created_at_id"), table_name="endorsements")
