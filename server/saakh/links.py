@@ -11,7 +11,10 @@ TOKEN_LENGTH = 22
 
 
 def generate_token() -> str:
-    return "".join(secrets.choice(TOKEN_ALPHABET) for _ in range(TOKEN_LENGTH))
+    # One draw for the whole token, because secrets.choice makes a system call per character.
+    base = len(TOKEN_ALPHABET)
+    value = secrets.randbelow(base**TOKEN_LENGTH)
+    return "".join(TOKEN_ALPHABET[value // base**index % base] for index in range(TOKEN_LENGTH))
 
 
 # Tokens go in the query string, because Indian operators whitelist a link by the part before "?".

@@ -1,12 +1,12 @@
 """Writes the contacts, texts and requests of a batch, with one statement per table."""
 
 from collections.abc import Mapping
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from sqlalchemy.dialects.postgresql import insert
-
+from saakh.bulk_insert import build_bulk_insert, encode_rows
 from saakh.links import build_form_url, generate_token
 from saakh.models.contact import Contact, ContactSource
+from saakh.models.offer import PayoutMode
 from saakh.models.request import REQUEST_LIFETIME, DeliveryChannel, Request, RequestType
 from saakh.models.sms import SmsFailureReason
 from saakh.offers.schemas import Offer
@@ -18,13 +18,15 @@ from saakh.templates.placeholders import fill_placeholders
 
 # The no-op update makes RETURNING include the contacts that were already saved.
 UPSERT_CONTACTS = (
-    insert(Contact)
+    build_bulk_insert(Contact)
     .on_conflict_do_update(
         index_elements=[Contact.rep_id, Contact.phone], set_={"name": Contact.name}
     )
     .returning(Contact.phone, Contact.id)
 )
-INSERT_REQUESTS = insert(Request)
+INSERT_REQUESTS = build_bulk_insert(Request)
+
+NO_OFFER = Offer(mode=PayoutMode.ON_REFERRAL, referral_amount=0, sale_amount=0)
 
 
 async def save_phone_contacts(
@@ -35,9 +37,17 @@ async def save_phone_contacts(
         return {}
     shared_values = {"rep_id": rep_id, "source": ContactSource.PHONE, "created_at": transaction.now}
     rows = [
-        {**shared_values, "phone": phone, "name": name} for phone, name in names_by_phone.items()
+        {**shared_values, "id": uuid4(), "phone": phone, "name": name}
+        for phone, name in names_by_phone.items()
     ]
-    return {row.phone: row.id for row in await transaction.execute(UPSERT_CONTACTS, rows)}
+    result = await transaction.execute(UPSERT_CONTACTS, encode_rows(rows))
+    return {row.phone: row.id for row in result}
+
+
+def select_offer(batch: BatchInput, rep: AnyRow) -> Offer:
+    if batch.type is RequestType.ENDORSEMENT:
+        return NO_OFFER
+    return batch.offer or Offer.model_validate(rep)
 
 
 async def create_requests(
@@ -53,14 +63,13 @@ async def create_requests(
     contact_ids = await save_phone_contacts(transaction, rep.id, names_by_phone)
 
     shared_values = {
+        **dict(select_offer(batch, rep)),
         "rep_id": rep.id,
         "type": batch.type,
         "delivery_channel": batch.delivery_channel,
         "created_at": transaction.now,
         "expires_at": transaction.now + REQUEST_LIFETIME,
     }
-    if batch.type is RequestType.REFERRAL:
-        shared_values.update(batch.offer or Offer.model_validate(rep))
 
     settings = transaction.settings
     drafts = []
@@ -89,4 +98,4 @@ async def create_requests(
     if batch.delivery_channel is DeliveryChannel.SMS:
         await queue_sms(transaction, rep.id, drafts)
     if rows:
-        await transaction.execute(INSERT_REQUESTS, rows)
+        await transaction.execute(INSERT_REQUESTS, encode_rows(rows))

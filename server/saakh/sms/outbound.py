@@ -4,14 +4,17 @@ from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, func, insert, update
+from sqlalchemy import ColumnElement, func, update
 
+from saakh.bulk_insert import build_bulk_insert, encode_rows
 from saakh.errors import ConflictError
 from saakh.events.schemas import Event, EventType
 from saakh.models.sms import OutboundSms, SmsFailureReason, SmsStatus
 from saakh.runtime import Transaction
 
 SEND_SMS_TASK = "send_sms"
+
+INSERT_SMS = build_bulk_insert(OutboundSms)
 
 
 class SmsNotConfiguredError(ConflictError):
@@ -32,8 +35,9 @@ async def queue_sms(transaction: Transaction, rep_id: UUID, drafts: Sequence[Sms
         raise SmsNotConfiguredError
     if not drafts:
         return
-    rows = [{**vars(draft), "rep_id": rep_id, "created_at": transaction.now} for draft in drafts]
-    await transaction.execute(insert(OutboundSms), rows)
+    shared_values = {"rep_id": rep_id, "status": SmsStatus.QUEUED, "created_at": transaction.now}
+    rows = [vars(draft) | shared_values for draft in drafts]
+    await transaction.execute(INSERT_SMS, encode_rows(rows))
     for draft in drafts:
         transaction.enqueue_task(SEND_SMS_TASK, draft.id)
 
