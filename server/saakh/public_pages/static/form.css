@@ -119,6 +119,7 @@ fieldset {
   fill: var(--star);
   stroke: #d97706;
   stroke-width: 0.75;
+  pointer-events: none;
 }
 
 .rating-input :indeterminate + .icon,
