@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+import { QUERY_KEYS } from '../api/queryKeys';
+import { getInsights } from '../services/insightService';
+
+export function useInsights(monthCount) {
+  return useQuery({
+    queryKey: [...QUERY_KEYS.insights, monthCount],
+    queryFn: () => getInsights(monthCount),
+    // Nearly every action changes a figure, so the screen refetches each time it opens.
+    staleTime: 0,
+  });
+}
