@@ -68,3 +68,13 @@ test('createCredential throws unsupported without a credential provider', async 
     code: 'unsupported',
   });
 });
+
+test('createCredential throws already_exists for an excluded credential', async () => {
+  const passkey = loadPasskey('android', () =>
+    Promise.reject({ code: 'CredentialAlreadyExists' }),
+  );
+
+  await expect(
+    passkey.createCredential(CREATION_OPTIONS),
+  ).rejects.toMatchObject({ code: 'already_exists' });
+});

@@ -22,7 +22,7 @@ import { createFakeShare } from './share';
  * @property {string} [contactsPermissionAfterRequest] Default: `granted` when
  *   contactsPermission is `unasked`, otherwise unchanged.
  * @property {{name: string, phoneNumbers: string[]}[]} [phoneContacts]
- * @property {'cancelled' | 'no_passkey' | 'unsupported' | 'failed'} [passkeyError]
+ * @property {'cancelled' | 'no_passkey' | 'already_exists' | 'unsupported' | 'failed'} [passkeyError]
  * @property {'picked' | 'cancelled' | 'permission_denied' | 'camera_unavailable' | 'failed'} [photoResult]
  * @property {boolean} [isShareDismissed] Default: false.
  * @property {boolean} [areNotificationsAllowed] Default: true.

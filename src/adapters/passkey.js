@@ -5,6 +5,7 @@ import { AdapterError } from './AdapterError';
 const ERROR_CODE_BY_LIBRARY_CODE = {
   UserCancelled: 'cancelled',
   NoCredentials: 'no_passkey',
+  CredentialAlreadyExists: 'already_exists',
   NotSupported: 'unsupported',
   // The Android phone has no password manager that can store a passkey.
   NoCreateOption: 'unsupported',
@@ -13,7 +14,7 @@ const ERROR_CODE_BY_LIBRARY_CODE = {
 /**
  * Both ceremonies take the server's WebAuthn options as JSON, with no `publicKey`
  * wrapper, and resolve to the credential as JSON. They throw an AdapterError with
- * code `cancelled`, `no_passkey`, `unsupported` or `failed`.
+ * code `cancelled`, `no_passkey`, `already_exists`, `unsupported` or `failed`.
  */
 export const passkey = {
   /** @returns {boolean} */

@@ -1,6 +1,12 @@
 import { AdapterError } from '../../../src/adapters/AdapterError';
 import { createFakePasskey } from '../passkey';
 
+const ERROR_CODE_BY_NAME = {
+  // Browsers report a missing passkey as NotAllowedError too.
+  NotAllowedError: 'cancelled',
+  InvalidStateError: 'already_exists',
+};
+
 /** Uses the browser's WebAuthn, which Chromium's virtual authenticator can answer. */
 export function createPreviewPasskey({ passkeyError }) {
   if (passkeyError) {
@@ -28,8 +34,6 @@ async function serializeCredential(credentialPromise) {
     const credential = await credentialPromise;
     return credential.toJSON();
   } catch (error) {
-    // Browsers report a missing passkey as NotAllowedError too.
-    const code = error.name === 'NotAllowedError' ? 'cancelled' : 'failed';
-    throw new AdapterError(code, error);
+    throw new AdapterError(ERROR_CODE_BY_NAME[error.name] ?? 'failed', error);
   }
 }
