@@ -18,13 +18,18 @@ export default function ListRow({
   action,
   onPress,
   hasChevron = false,
+  isCompact = false,
   style,
   ...containerProps
 }) {
   const Container = onPress ? Touchable : View;
   return (
     <View style={[styles.row, style]}>
-      <Container onPress={onPress} style={styles.content} {...containerProps}>
+      <Container
+        onPress={onPress}
+        style={[styles.content, isCompact && styles.compact]}
+        {...containerProps}
+      >
         {leading}
         <View style={styles.text}>
           <AppText variant="bodyStrong" color={titleColor} numberOfLines={2}>
@@ -59,5 +64,6 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  compact: { minHeight: 48, paddingVertical: SPACING.xs },
   text: { flex: 1, gap: 1, paddingVertical: SPACING.xs },
 });
