@@ -25,6 +25,7 @@ export const COLORS = {
 
   transparent: 'transparent',
   panelRing: 'rgba(255, 255, 255, 0.08)',
+  panelTrack: 'rgba(255, 255, 255, 0.22)',
 };
 
 export const TINTS = {
