@@ -1,0 +1,72 @@
+import { useCallback, useState } from 'react';
+import { useCapabilities } from '../../hooks/useCapabilities';
+import { useStartPayout } from '../../hooks/usePayouts';
+import { useToast } from '../../hooks/useToast';
+import { formatRupees } from '../../utils/currency';
+import { getPayeeFirstName } from './payoutLabels';
+
+const DOUBLE_TAP_INTERVAL_MS = 700;
+const STEPS_BY_ERROR_CODE = {
+  payout_account_not_verified: 'account',
+  payouts_not_configured: 'manual',
+};
+
+/**
+ * The steps between a tap on Pay and the payment; usually there are none. A screen passes the
+ * result to each PayButton, and to one PayFlowSheets.
+ */
+export function usePayFlow() {
+  const { hasPayouts } = useCapabilities();
+  const startPayout = useStartPayout();
+  const showToast = useToast();
+  const [step, setStep] = useState(null);
+
+  const openStep = (name, payout) => setStep({ name, payout });
+  const closeStep = useCallback(() => setStep(null), []);
+
+  function beginPayment(payout) {
+    // A paid row leaves the list, so the second tap of a double tap can hit the next row.
+    const isDoubleTap =
+      Date.now() - startPayout.submittedAt < DOUBLE_TAP_INTERVAL_MS;
+    if (isDoubleTap && startPayout.variables.id !== payout.id) {
+      return;
+    }
+    if (!hasPayouts) {
+      openStep('manual', payout);
+    } else if (!payout.payeeUpi) {
+      openStep('upiId', payout);
+    } else if (payout.hasWarning || payout.previousUpi) {
+      openStep('confirm', payout);
+    } else {
+      sendPayment(payout);
+    }
+  }
+
+  async function sendPayment(payout) {
+    closeStep();
+    try {
+      const { status } = await startPayout.mutateAsync(payout);
+      if (status === 'processing') {
+        showToast(
+          `Sending ${formatRupees(payout.amount)} to ${getPayeeFirstName(payout)}`,
+          { tone: 'info' },
+        );
+      }
+    } catch (error) {
+      if (error.code in STEPS_BY_ERROR_CODE) {
+        openStep(STEPS_BY_ERROR_CODE[error.code], payout);
+      } else {
+        showToast(error.message, { tone: 'error' });
+      }
+    }
+  }
+
+  return {
+    step,
+    pendingPayoutId: startPayout.isPending ? startPayout.variables.id : null,
+    beginPayment,
+    sendPayment,
+    openStep,
+    closeStep,
+  };
+}
