@@ -23,4 +23,4 @@ def build_activity_url(kind: ActivityKind, referral_id: UUID | None) -> str:
 
 
 def build_conversation_url(referral_id: UUID) -> str:
-    return f"{APP_URL_PREFIX}conversations/{referral_id}"
+    return f"{APP_URL_PREFIX}referrals/{referral_id}/messages"

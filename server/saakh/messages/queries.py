@@ -19,8 +19,10 @@ SELECT_REFERRAL = (
         Referral.lead_phone,
         Referral.referrer_name,
         Rep.name.label("rep_name"),
+        func.coalesce(Conversation.unread_count, 0).label("unread_count"),
     )
-    .join(Rep)
+    .join_from(Referral, Rep)
+    .outerjoin(Conversation, Conversation.referral_id == Referral.id)
     .where(Referral.id == bindparam("referral_id"), Referral.rep_id == bindparam("rep_id"))
 )
 

@@ -44,6 +44,7 @@ async def get_conversation(referral: ReferralDep, runtime: RuntimeDep) -> Conver
         lead_name=referral.lead_name,
         lead_phone=referral.lead_phone,
         referrer_name=referral.referrer_name,
+        unread_count=referral.unread_count,
         suggested_body=sending.build_suggested_body(referral),
         send_refusal=SendRefusalOutput.model_validate(refusal) if refusal else None,
     )

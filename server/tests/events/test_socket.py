@@ -63,7 +63,7 @@ async def test_reply_notifies_a_socket_on_another_api_process(client, referral, 
 
     notification = (await receive_event(socket))["notification"]
     assert (notification["title"], notification["body"]) == ("Sana Nair", "Sunday?")
-    assert notification["url"] == f"saakh://conversations/{referral.id}"
+    assert notification["url"] == f"saakh://referrals/{referral.id}/messages"
 
 
 async def test_repeated_webhook_notifies_once(client, referral, open_stream):

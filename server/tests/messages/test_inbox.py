@@ -4,6 +4,7 @@ import pytest
 
 from tests.messages.helpers import (
     deliver_sms,
+    get_conversation,
     get_unread_counts,
     list_messages,
     mark_thread_read,
@@ -79,3 +80,9 @@ async def test_thread_pages_from_newest_to_oldest(client, referral):
 
     messages = first_page["items"] + second_page["items"]
     assert [message["body"] for message in messages] == ["Third", "Second", "Hello"]
+
+
+async def test_conversation_reports_its_unread_count(client, referral):
+    await deliver_sms(client, "Ok")
+
+    assert (await get_conversation(client, referral))["unreadCount"] == 1
