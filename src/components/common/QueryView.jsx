@@ -32,7 +32,7 @@ function buildErrorState(query) {
  * `children(data)`. Cached data stays on screen when a refetch fails.
  *
  * @param {object} props
- * @param {'rows' | 'cards' | 'panel'} [props.skeleton]
+ * @param {'rows' | 'cards' | 'panel' | 'bubbles'} [props.skeleton]
  * @param {object} [props.emptyState] StateMessage props, for when the data is an empty list.
  */
 export default function QueryView({ query, skeleton, emptyState, children }) {

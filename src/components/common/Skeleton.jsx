@@ -4,6 +4,12 @@ import Card from './Card';
 import Divider from './Divider';
 
 const OPACITIES = [1, 0.8, 0.6, 0.4];
+const BUBBLES = [
+  { alignSelf: 'flex-end', width: '72%', height: 84 },
+  { alignSelf: 'flex-start', width: '60%', height: 42, opacity: 0.8 },
+  { alignSelf: 'flex-end', width: '48%', height: 42, opacity: 0.6 },
+  { alignSelf: 'flex-start', width: '68%', height: 62, opacity: 0.4 },
+];
 
 function Block({ width, height = 12 }) {
   return <View style={[styles.block, { width, height }]} />;
@@ -22,8 +28,13 @@ function Row({ style }) {
   );
 }
 
-/** @param {{shape?: 'rows' | 'cards' | 'panel'}} props */
+/** @param {{shape?: 'rows' | 'cards' | 'panel' | 'bubbles'}} props */
 export default function Skeleton({ shape = 'rows' }) {
+  if (shape === 'bubbles') {
+    return BUBBLES.map(bubble => (
+      <View key={bubble.width} style={[styles.panel, bubble]} />
+    ));
+  }
   if (shape === 'cards') {
     return OPACITIES.map(opacity => (
       <Card key={opacity} style={{ opacity }}>
