@@ -1,3 +1,4 @@
+import { createPushService } from '../../src/adapters/pushService';
 import { createFakeClipboard } from './clipboard';
 import { createFakeContacts } from './contacts';
 import { createFakeKeychain } from './keychain';
@@ -10,6 +11,7 @@ import { createPreviewKeychain } from './preview/keychain';
 import { createPreviewNetwork } from './preview/network';
 import { createPreviewPasskey } from './preview/passkey';
 import { createPreviewPhoto } from './preview/photo';
+import { createFakePushService } from './pushService';
 import { createFakeShare } from './share';
 
 /**
@@ -26,6 +28,7 @@ import { createFakeShare } from './share';
  * @property {'picked' | 'cancelled' | 'permission_denied' | 'camera_unavailable' | 'failed'} [photoResult]
  * @property {boolean} [isShareDismissed] Default: false.
  * @property {boolean} [areNotificationsAllowed] Default: true.
+ * @property {string} [launchUrl] The link of a notification that launched the app (Jest only).
  */
 
 /**
@@ -34,31 +37,35 @@ import { createFakeShare } from './share';
  * @param {FakeAdapterOptions} [options]
  */
 export function createFakeAdapters(options = {}) {
+  const notifications = createFakeNotifications(options);
   return {
     clipboard: createFakeClipboard(),
     contacts: createFakeContacts(options),
     keychain: createFakeKeychain(options),
     linking: createFakeLinking(),
     network: createFakeNetwork(options),
-    notifications: createFakeNotifications(options),
+    notifications,
     passkey: createFakePasskey(options),
     photo: createFakePhoto(options),
+    pushService: createFakePushService(notifications, options),
     share: createFakeShare(options),
   };
 }
 
 /**
  * The full set of fakes for the browser preview. Its session survives a reload, and
- * the real server accepts its photos and passkeys.
+ * the real server accepts its photos and passkeys and sends it events.
  *
  * @param {FakeAdapterOptions} [options]
  */
 export function createPreviewAdapters(options = {}) {
+  const fakeAdapters = createFakeAdapters(options);
   return {
-    ...createFakeAdapters(options),
+    ...fakeAdapters,
     keychain: createPreviewKeychain(options),
     network: createPreviewNetwork(options),
     passkey: createPreviewPasskey(options),
     photo: createPreviewPhoto(options),
+    pushService: createPushService(fakeAdapters.notifications),
   };
 }

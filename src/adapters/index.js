@@ -6,6 +6,7 @@ import { network } from './network';
 import { notifications } from './notifications';
 import { passkey } from './passkey';
 import { photo } from './photo';
+import { createPushService } from './pushService';
 import { share } from './share';
 
 export const deviceAdapters = {
@@ -17,5 +18,6 @@ export const deviceAdapters = {
   notifications,
   passkey,
   photo,
+  pushService: createPushService(notifications),
   share,
 };

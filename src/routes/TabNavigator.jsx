@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useLiveUpdates, usePushNotifications } from '../hooks/usePush';
+import { useUnreadCounts } from '../hooks/useUnreadCounts';
 import HomeScreen from '../screens/home/HomeScreen';
 import InboxScreen from '../screens/inbox/InboxScreen';
 import MeScreen from '../screens/profile/MeScreen';
@@ -9,11 +11,19 @@ const Tab = createBottomTabNavigator();
 const renderTabBar = props => <TabBar {...props} />;
 
 export default function TabNavigator() {
+  const { messageCount } = useUnreadCounts();
+  useLiveUpdates();
+  usePushNotifications();
+
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Referrals" component={ReferralsScreen} />
-      <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen
+        name="Inbox"
+        component={InboxScreen}
+        options={{ tabBarBadge: messageCount }}
+      />
       <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );

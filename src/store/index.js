@@ -1,12 +1,18 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { connectivitySlice } from './connectivitySlice';
+import { messageDraftsSlice } from './messageDraftsSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
 
 /** Thunks receive `adapters` as their third argument. */
 export function createStore(adapters) {
   return configureStore({
-    reducer: combineSlices(connectivitySlice, sessionSlice, toastSlice),
+    reducer: combineSlices(
+      connectivitySlice,
+      messageDraftsSlice,
+      sessionSlice,
+      toastSlice,
+    ),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: adapters },
