@@ -18,7 +18,7 @@ export default function PayButton({ payout, payFlow, isCompact = false }) {
       variant={isRetry && isCompact ? 'outline' : 'primary'}
       isCompact={isCompact}
       isLoading={payFlow.pendingPayoutId === payout.id}
-      onPress={() => payFlow.beginPayment(payout)}
+      onPress={() => payFlow.handlePayPress(payout)}
     />
   );
 }

@@ -42,7 +42,7 @@ export default function PayFlowSheets({ payFlow }) {
         isOpen={name === 'confirm'}
         title="Check before you pay"
         message={`${amount} will go to ${payout.payeeName} at ${payout.payeeUpi}. You can't take it back.`}
-        confirmLabel={`Pay ${amount}`}
+        confirmLabel={`Yes, pay ${amount}`}
         cancelLabel="Not now"
         variant="primary"
         onConfirm={() => sendPayment(payout)}

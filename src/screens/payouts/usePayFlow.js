@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useCapabilities } from '../../hooks/useCapabilities';
 import { useStartPayout } from '../../hooks/usePayouts';
 import { useToast } from '../../hooks/useToast';
@@ -20,17 +20,25 @@ export function usePayFlow() {
   const startPayout = useStartPayout();
   const showToast = useToast();
   const [step, setStep] = useState(null);
+  const lastPressRef = useRef({ payoutId: null, time: 0 });
 
   const openStep = (name, payout) => setStep({ name, payout });
   const closeStep = useCallback(() => setStep(null), []);
 
-  function beginPayment(payout) {
+  function handlePayPress(payout) {
+    const previousPress = lastPressRef.current;
     // A paid row leaves the list, so the second tap of a double tap can hit the next row.
-    const isDoubleTap =
-      Date.now() - startPayout.submittedAt < DOUBLE_TAP_INTERVAL_MS;
-    if (isDoubleTap && startPayout.variables.id !== payout.id) {
+    if (
+      previousPress.payoutId !== payout.id &&
+      Date.now() - previousPress.time < DOUBLE_TAP_INTERVAL_MS
+    ) {
       return;
     }
+    lastPressRef.current = { payoutId: payout.id, time: Date.now() };
+    beginPayment(payout);
+  }
+
+  function beginPayment(payout) {
     if (!hasPayouts) {
       openStep('manual', payout);
     } else if (!payout.payeeUpi) {
@@ -64,6 +72,7 @@ export function usePayFlow() {
   return {
     step,
     pendingPayoutId: startPayout.isPending ? startPayout.variables.id : null,
+    handlePayPress,
     beginPayment,
     sendPayment,
     openStep,
