@@ -20,7 +20,14 @@ const QUERY_KEYS_BY_EVENT_TYPE = {
     QUERY_KEYS.awards,
   ],
   'message.received': INBOX_KEYS,
-  'payout.updated': [...ACTIVITY_KEYS, payouts, referrals, home, insights],
+  'payout.updated': [
+    ...ACTIVITY_KEYS,
+    payouts,
+    QUERY_KEYS.payoutAccount,
+    referrals,
+    home,
+    insights,
+  ],
   'referral.created': [
     ...SUBMISSION_KEYS,
     referrals,
