@@ -6,10 +6,11 @@ import pytest
 from pydantic import SecretStr
 
 from dev.factory import LEAD_PHONE
+from dev.processes import LOOPBACK_HOST, find_free_port
 from integration_tests.kannel_gateway import KannelGateway
 from saakh.providers.kannel import GSM_7_CHARACTERS, KannelSmsProvider
 from saakh.providers.sms import SmsRejectedError
-from tests.live_server import LOOPBACK_HOST, find_free_port, serve_app, wait_until
+from tests.live_server import serve_app, wait_until
 from tests.messages.helpers import FIRST_NUMBER, list_messages, list_replies, send_message
 
 LONG_HINDI_TEXT = ("ठीक है, ₹2,000 का इनाम उधर भेज दीजिए। " * 20)[:479] + "।"

@@ -3,9 +3,9 @@ from email import message_from_bytes, policy
 import pytest
 from aiosmtpd.controller import Controller
 
+from dev.processes import LOOPBACK_HOST, find_free_port
 from saakh.providers.email import EmailDeliveryError
 from saakh.providers.smtp import SmtpEmailProvider, SmtpSettings
-from tests.live_server import LOOPBACK_HOST, find_free_port
 
 RECIPIENT = "priya@example.com"
 

@@ -1,6 +1,5 @@
 """Each test gets empty tables, its own fakes, and a client signed in as `rep`."""
 
-import os
 from contextlib import AsyncExitStack
 from functools import partial
 
@@ -14,8 +13,8 @@ from dev.factory import Factory
 from dev.fakes import Fakes
 from dev.fakes.clock import FakeClock
 from dev.fakes.task_queue import FakeTaskQueue
-from dev.services import delete_redis_keys, delete_storage, prepare_storage, replace_database_name
-from dev.settings import DevSettings
+from dev.processes import create_scratch_storage
+from dev.services import delete_redis_keys
 from saakh.auth.sessions import create_session
 from saakh.models.base import Base
 
@@ -35,15 +34,11 @@ DELETE_ALL_ROWS = text(
 
 @pytest.fixture(scope="session")
 def storage_settings():
-    name = f"saakh_test_{os.getpid()}"
-    database_url = replace_database_name(DevSettings().database_url, name)
-    settings = DevSettings(database_url=database_url, redis_key_prefix=f"{name}:")
     try:
-        prepare_storage(settings)
+        with create_scratch_storage("test") as settings:
+            yield settings
     except SystemExit as error:
         pytest.exit(str(error), returncode=1)
-    yield settings
-    delete_storage(settings)
 
 
 @pytest.fixture

@@ -6,14 +6,10 @@ from contextlib import asynccontextmanager
 
 import uvicorn
 
-LOOPBACK_HOST = "127.0.0.1"
+from dev.processes import LOOPBACK_HOST
+
 TIMEOUT_SECONDS = 30
 POLL_INTERVAL_SECONDS = 0.05
-
-
-def find_free_port():
-    with socket.create_server((LOOPBACK_HOST, 0)) as listener:
-        return listener.getsockname()[1]
 
 
 async def wait_until(get_result):

@@ -11,10 +11,10 @@ from pydantic import ValidationError
 from sqlalchemy import select
 
 from dev.factory import LEAD_PHONE
+from dev.processes import LOOPBACK_HOST
 from saakh.models.sms import OutboundSms
 from saakh.providers.kannel import KannelSettings, KannelSmsProvider
 from saakh.providers.sms import SmsGatewayUnavailableError, SmsRejectedError, SmsResultUnknownError
-from tests.live_server import LOOPBACK_HOST
 from tests.messages.helpers import FIRST_NUMBER, list_replies, start_conversation
 
 WEBHOOK_SECRET = "s" * 32
