@@ -1,5 +1,54 @@
+import ImageIcon from 'lucide-react-native/icons/image';
+import Share2 from 'lucide-react-native/icons/share-2';
+import { useRef } from 'react';
 import Screen from '../../components/common/Screen';
+import ScrollContent from '../../components/common/ScrollContent';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useRatingSummary } from '../../hooks/useEndorsements';
+import { useProfile } from '../../hooks/useProfile';
+import ProfileLinkRow from './ProfileLinkRow';
+import ProfileQrCard from './ProfileQrCard';
+import ShareButton from './ShareButton';
 
 export default function ShareProfileScreen() {
-  return <Screen title="ShareProfile" />;
+  const { share } = useAdapters();
+  const { data: profile } = useProfile();
+  const { data: summary } = useRatingSummary();
+  const cardRef = useRef(null);
+
+  const introduction =
+    summary?.count > 0 ? 'See what my customers say' : "Here's my profile";
+  const message = `${introduction}: ${profile.publicUrl}`;
+
+  return (
+    <Screen
+      title="Share profile"
+      offlineMessage="You're offline. Your QR code and link still work."
+      footer={
+        <>
+          <ShareButton
+            label="Share link"
+            icon={Share2}
+            onShare={() => share.shareText(message)}
+          />
+          <ShareButton
+            label="Share as a picture"
+            icon={ImageIcon}
+            variant="outline"
+            onShare={() =>
+              share.shareView(cardRef, {
+                fileName: 'saakh-profile.png',
+                message,
+              })
+            }
+          />
+        </>
+      }
+    >
+      <ScrollContent>
+        <ProfileQrCard ref={cardRef} profile={profile} summary={summary} />
+        <ProfileLinkRow url={profile.publicUrl} />
+      </ScrollContent>
+    </Screen>
+  );
 }
