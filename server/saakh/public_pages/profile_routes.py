@@ -2,7 +2,6 @@ from fastapi import Response
 
 from saakh.dependencies import RuntimeDep
 from saakh.endorsements.service import list_visible_endorsements
-from saakh.endorsements.summary import get_rating_summary
 from saakh.pagination import PageParams
 from saakh.public_pages.dependencies import SlugDep
 from saakh.public_pages.error_pages import create_page_router
@@ -40,7 +39,6 @@ async def show_profile(slug: SlugDep, runtime: RuntimeDep, cursor: str | None = 
     page = PageParams(ENDORSEMENTS_PER_PAGE, cursor)
     context = {
         "rep": rep,
-        "summary": await get_rating_summary(runtime, rep.id),
         "endorsements": await list_visible_endorsements(runtime, rep.id, page),
         "is_first_page": not cursor,
         "structured_data": build_structured_data(rep),

@@ -5,6 +5,8 @@ from uuid import UUID
 from pydantic import BaseModel
 from sqlalchemy import bindparam, func, select
 
+from saakh.endorsements.schemas import RatingSummary
+from saakh.endorsements.summary import RATING_COUNTS, build_rating_summary
 from saakh.errors import NotFoundError
 from saakh.links import build_photo_url, build_profile_url
 from saakh.models.award import Award
@@ -32,6 +34,7 @@ SELECT_REP = (
         CompanyLink.directory_review_url,
         CompanyLink.map_review_url,
         func.array(SELECT_AWARD_NAMES.scalar_subquery()).label("award_names"),
+        RATING_COUNTS,
     )
     .outerjoin(Photo, Photo.rep_id == Rep.id)
     .outerjoin(
@@ -60,6 +63,7 @@ class PublicRep(BaseModel):
     directory_review_url: str | None
     map_review_url: str | None
     award_names: list[str]
+    rating_summary: RatingSummary
 
     @property
     def headline(self) -> str:
@@ -82,6 +86,7 @@ def build_public_rep(settings: Settings, row: AnyRow | None) -> PublicRep:
         **row._asdict(),
         profile_url=build_profile_url(settings, row.slug) if row.slug else None,
         photo_url=build_photo_url(settings, row.photo_id) if row.photo_id else None,
+        rating_summary=build_rating_summary(row.rating_counts),
     )
 
 

@@ -1,5 +1,6 @@
 {% extends "base.html" %}
 {% from "partials/components.html" import icon, link_preview, rep_avatar %}
+{% set summary = rep.rating_summary %}
 {% set count_label = summary.count ~ (" endorsement" if summary.count == 1 else " endorsements") %}
 
 {% block title %}{{ [rep.name, rep.headline]|select|join(", ") }}{% endblock %}
