@@ -1,6 +1,7 @@
 import { useProfile } from '../hooks/useProfile';
 import ProfileSetupScreen from '../screens/profile/ProfileSetupScreen';
 import StartupScreen from '../screens/root/StartupScreen';
+import OutboxSync from './OutboxSync';
 import { Stack, useStackOptions } from './Stack';
 import { STACK_SCREENS } from './stackScreens';
 import TabNavigator from './TabNavigator';
@@ -13,17 +14,20 @@ export default function SignedInNavigator() {
     return <StartupScreen query={profileQuery} />;
   }
   return (
-    <Stack.Navigator screenOptions={screenOptions}>
-      {profileQuery.data.publicUrl ? (
-        <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(STACK_SCREENS).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </>
-      ) : (
-        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
-      )}
-    </Stack.Navigator>
+    <>
+      {Boolean(profileQuery.data.publicUrl) && <OutboxSync />}
+      <Stack.Navigator screenOptions={screenOptions}>
+        {profileQuery.data.publicUrl ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {Object.entries(STACK_SCREENS).map(([name, component]) => (
+              <Stack.Screen key={name} name={name} component={component} />
+            ))}
+          </>
+        ) : (
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        )}
+      </Stack.Navigator>
+    </>
   );
 }

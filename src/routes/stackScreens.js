@@ -15,6 +15,7 @@ import EditProfileScreen from '../screens/profile/EditProfileScreen';
 import AddReferralScreen from '../screens/referrals/AddReferralScreen';
 import ReferralDetailScreen from '../screens/referrals/ReferralDetailScreen';
 import BatchResultsScreen from '../screens/requests/BatchResultsScreen';
+import RequestDetailScreen from '../screens/requests/RequestDetailScreen';
 import RequestQrCodeScreen from '../screens/requests/RequestQrCodeScreen';
 import RequestsScreen from '../screens/requests/RequestsScreen';
 import PasskeysScreen from '../screens/settings/PasskeysScreen';
@@ -46,6 +47,7 @@ export const STACK_SCREENS = {
   PayoutSettings: PayoutSettingsScreen,
   Privacy: PrivacyScreen,
   ReferralDetail: ReferralDetailScreen,
+  RequestDetail: RequestDetailScreen,
   RequestQrCode: RequestQrCodeScreen,
   Requests: RequestsScreen,
   Settings: SettingsScreen,

@@ -1,6 +1,7 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { connectivitySlice } from './connectivitySlice';
 import { messageDraftsSlice } from './messageDraftsSlice';
+import { outboxSlice } from './outboxSlice';
 import { sessionSlice } from './sessionSlice';
 import { toastSlice } from './toastSlice';
 
@@ -10,6 +11,7 @@ export function createStore(adapters) {
     reducer: combineSlices(
       connectivitySlice,
       messageDraftsSlice,
+      outboxSlice,
       sessionSlice,
       toastSlice,
     ),

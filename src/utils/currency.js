@@ -1,6 +1,6 @@
 import { formatNumber, normalizeTypedText } from './text';
 
-const PAISE_PER_RUPEE = 100;
+export const PAISE_PER_RUPEE = 100;
 const CURRENCY_MARKS = /^(₹|rs\.?|inr)|(\/-|rs\.?|rupees)$/gi;
 // The last group has three digits, so a decimal comma ("499,50") is not read as grouping.
 const AMOUNT_PATTERN = /^-?(\d+|\d{1,3}(,\d{2,3})*,\d{3})(\.\d{1,2})?$/;

@@ -1,3 +1,4 @@
+from datetime import timedelta
 from http import HTTPStatus
 from typing import Annotated
 
@@ -17,4 +18,17 @@ async def expire_token(
     """Expire the request of `token` now instead of after 30 days."""
     await transaction.execute(
         update(Request).where(Request.token == token).values(expires_at=transaction.now)
+    )
+
+
+@router.post("/backdated-tokens", status_code=HTTPStatus.NO_CONTENT)
+async def backdate_token(
+    transaction: TransactionDep, token: Annotated[str, Body()], days: Annotated[int, Body()]
+) -> None:
+    """Make the request of `token` older by `days`."""
+    age = timedelta(days=days)
+    await transaction.execute(
+        update(Request)
+        .where(Request.token == token)
+        .values(created_at=Request.created_at - age, expires_at=Request.expires_at - age)
     )

@@ -7,7 +7,7 @@ import { INPUT_TYPES } from './inputTypes';
 export const EMPTY_CONTACT = { name: '', phone: '', email: '' };
 
 // Autofill is off, because it would offer the rep's own details.
-export default function ContactFields({ form }) {
+export default function ContactFields({ form, hasEmail = true }) {
   return (
     <>
       <FormField
@@ -24,18 +24,20 @@ export default function ContactFields({ form }) {
         name="phone"
         label="Mobile number"
         icon={Phone}
-        nextField="email"
+        nextField={hasEmail ? 'email' : undefined}
         autoComplete="off"
         {...INPUT_TYPES.phone}
       />
-      <FormField
-        form={form}
-        name="email"
-        label="E-mail (optional)"
-        icon={Mail}
-        autoComplete="off"
-        {...INPUT_TYPES.email}
-      />
+      {hasEmail && (
+        <FormField
+          form={form}
+          name="email"
+          label="E-mail (optional)"
+          icon={Mail}
+          autoComplete="off"
+          {...INPUT_TYPES.email}
+        />
+      )}
     </>
   );
 }

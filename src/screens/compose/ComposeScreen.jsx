@@ -1,5 +1,138 @@
+import Maximize2 from 'lucide-react-native/icons/maximize-2';
+import { useEffect } from 'react';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Button from '../../components/common/Button';
+import IconButton from '../../components/common/IconButton';
+import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
+import ScrollContent from '../../components/common/ScrollContent';
+import SegmentedControl from '../../components/common/SegmentedControl';
+import TextButton from '../../components/common/TextButton';
+import UnsavedChangesGuard from '../../components/common/UnsavedChangesGuard';
+import { useCapabilities } from '../../hooks/useCapabilities';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { SPACING } from '../../theme';
+import {
+  REQUEST_TYPE_LABELS,
+  REQUEST_TYPE_OPTIONS,
+} from '../../utils/requests';
+import ComposeFooter from './ComposeFooter';
+import MessageSection from './MessageSection';
+import OfferSection from './OfferSection';
+import RecipientPicker from './RecipientPicker';
+import { useComposeDraft } from './useComposeDraft';
+import { useSendDraft } from './useSendDraft';
 
-export default function ComposeScreen() {
-  return <Screen title="Compose" />;
+export default function ComposeScreen({ route }) {
+  const { hasSms } = useCapabilities();
+  const draft = useComposeDraft(route.params);
+  const { sendDraft, isSending, isSent } = useSendDraft(draft);
+  const {
+    isOpen: isPickerExpanded,
+    open: expandPicker,
+    close: collapsePicker,
+  } = useDisclosure();
+  const isKeyboardOpen = useKeyboardState(state => state.isVisible);
+
+  useEffect(() => {
+    if (isPickerExpanded) {
+      const subscription = BackHandler.addEventListener(
+        'hardwareBackPress',
+        () => {
+          collapsePicker();
+          return true;
+        },
+      );
+      return () => subscription.remove();
+    }
+  }, [collapsePicker, isPickerExpanded]);
+
+  function showWholeDraft() {
+    Keyboard.dismiss();
+    collapsePicker();
+  }
+
+  function submitDraft(deliveryChannel) {
+    if (draft.bodyError) {
+      showWholeDraft();
+    }
+    sendDraft(deliveryChannel);
+  }
+
+  function renderHeaderAction() {
+    // A small phone has no room for both the footer and the keyboard.
+    if (isKeyboardOpen && hasSms && draft.isReady) {
+      return (
+        <Button
+          isCompact
+          label={`Send (${draft.recipients.length})`}
+          isLoading={isSending}
+          onPress={() => submitDraft('sms')}
+        />
+      );
+    }
+    return isPickerExpanded ? (
+      <TextButton label="Done" onPress={showWholeDraft} />
+    ) : (
+      <IconButton
+        icon={Maximize2}
+        label="Expand contact list"
+        onPress={expandPicker}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      title={isPickerExpanded ? REQUEST_TYPE_LABELS[draft.type] : 'New request'}
+      headerAction={renderHeaderAction()}
+      offlineMessage={
+        hasSms ? "Offline. We'll send this when you're back." : undefined
+      }
+      footer={
+        !isKeyboardOpen && (
+          <ComposeFooter
+            draft={draft}
+            isSending={isSending}
+            onSend={submitDraft}
+          />
+        )
+      }
+    >
+      <ScrollContent contentStyle={styles.content}>
+        {!isPickerExpanded && (
+          <SegmentedControl
+            options={REQUEST_TYPE_OPTIONS}
+            value={draft.type}
+            onChange={draft.setType}
+          />
+        )}
+        <RecipientPicker
+          type={draft.type}
+          recipients={draft.recipients}
+          onToggle={draft.toggleRecipient}
+          onSearchFocus={expandPicker}
+        />
+        {!isPickerExpanded && (
+          <>
+            <MessageSection key={draft.type} draft={draft} />
+            {draft.type === 'referral' && (
+              <OfferSection offer={draft.offer} onChange={draft.setOffer} />
+            )}
+            {!hasSms && (
+              <Notice message="Saakh can't send texts yet, so you pass on the link yourself, to one person at a time." />
+            )}
+          </>
+        )}
+      </ScrollContent>
+      <UnsavedChangesGuard
+        hasUnsavedChanges={draft.hasUnsavedChanges && !isSent}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.md },
+});

@@ -1,5 +1,89 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import AppText from '../../components/common/AppText';
+import Button from '../../components/common/Button';
+import GradientPanel from '../../components/common/GradientPanel';
+import QueryView from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
+import ScrollContent from '../../components/common/ScrollContent';
+import StateMessage from '../../components/common/StateMessage';
+import { useRequest } from '../../hooks/useRequests';
+import { COLORS, RADII, SPACING } from '../../theme';
+import { getFirstName } from '../../utils/names';
+import { getShortName } from '../../utils/recipients';
+import ShareRequestButton from './ShareRequestButton';
 
-export default function RequestQrCodeScreen() {
-  return <Screen title="RequestQrCode" />;
+const INVITATIONS = {
+  endorsement: 'Scan to write an endorsement',
+  referral: 'Scan to refer someone',
+};
+
+function QrCodePanel({ request }) {
+  const firstName = getFirstName(request.name);
+  return (
+    <GradientPanel style={styles.panel}>
+      <View>
+        <AppText variant="title" color={COLORS.textInverse} align="center">
+          {firstName ? `Thank you, ${firstName}` : 'Thank you'}
+        </AppText>
+        <AppText color={COLORS.textInverse} align="center">
+          {INVITATIONS[request.type]}
+        </AppText>
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label="QR code of the request's link"
+        style={styles.code}
+      >
+        <QRCode value={request.link} size={200} color={COLORS.navy} />
+      </View>
+      <AppText variant="detail" color={COLORS.textInverse} align="center">
+        {request.status === 'opened'
+          ? 'The form is open on their phone'
+          : 'Use your camera. No app needed.'}
+      </AppText>
+    </GradientPanel>
+  );
 }
+
+export default function RequestQrCodeScreen({ navigation, route }) {
+  const requestQuery = useRequest(route.params.requestId);
+
+  return (
+    <Screen
+      title="In person"
+      footer={<Button label="Done" onPress={navigation.goBack} />}
+    >
+      <QueryView query={requestQuery} skeleton="panel">
+        {request => (
+          <ScrollContent onRefresh={requestQuery.refetch}>
+            {request.status === 'completed' ? (
+              <StateMessage
+                icon={CircleCheck}
+                tint="green"
+                title="Received"
+                message={`${getShortName(request)} has sent their ${request.type}.`}
+              />
+            ) : (
+              <>
+                <QrCodePanel request={request} />
+                <ShareRequestButton variant="outline" request={request} />
+              </>
+            )}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center', gap: SPACING.lg },
+  code: {
+    padding: SPACING.xl,
+    borderRadius: RADII.panel,
+    backgroundColor: COLORS.surface,
+  },
+});

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { v4 as generateId, v5 as deriveId } from 'uuid';
+import { useCapabilities } from '../../hooks/useCapabilities';
+import { useOutbox } from '../../hooks/useOutbox';
+import { usePayoutSettings } from '../../hooks/usePayoutSettings';
+import { useTemplates } from '../../hooks/useTemplates';
+import { useToast } from '../../hooks/useToast';
+import { findBodyError } from '../../utils/placeholders';
+import { MAX_RECIPIENT_COUNT } from '../../utils/recipients';
+import { parseRequestType } from '../../utils/requests';
+
+// For a rep who has deleted every template of a type.
+const FALLBACK_BODIES = {
+  endorsement:
+    'Hi {first_name}, could you write a few words about working with me? {link}',
+  referral:
+    'Hi {first_name}, know anyone I could help? Send them my way: {link}',
+};
+
+/**
+ * The request being written.
+ *
+ * @param {{type?: string, name?: string, phone?: string, batchId?: string}} params `phone`
+ *   preselects a recipient. `batchId` names a refused batch in the outbox to start from.
+ */
+export function useComposeDraft(params = {}) {
+  const refusedBatch = useOutbox().find(
+    ({ batch }) => batch.id === params.batchId,
+  )?.batch;
+  const [draftId] = useState(() => generateId());
+  const [type, setType] = useState(
+    refusedBatch?.type ?? parseRequestType(params.type),
+  );
+  const [recipients, setRecipients] = useState(
+    refusedBatch?.recipients ??
+      (params.phone ? [{ name: params.name ?? '', phone: params.phone }] : []),
+  );
+  const [editedBodies, setEditedBodies] = useState({
+    [type]: refusedBatch?.body,
+  });
+  const [editedOffer, setOffer] = useState(refusedBatch?.offer);
+  const { hasSms } = useCapabilities();
+  const templatesQuery = useTemplates(type);
+  const settingsQuery = usePayoutSettings();
+  const showToast = useToast();
+
+  const body =
+    editedBodies[type] ??
+    templatesQuery.data?.[0]?.body ??
+    FALLBACK_BODIES[type];
+  const isBodyLoading =
+    editedBodies[type] === undefined && templatesQuery.isLoading;
+  const offer = editedOffer ?? settingsQuery.data;
+
+  function toggleRecipient({ name, phone }) {
+    const otherRecipients = recipients.filter(
+      recipient => recipient.phone !== phone,
+    );
+    if (otherRecipients.length < recipients.length) {
+      setRecipients(otherRecipients);
+    } else if (!hasSms) {
+      setRecipients([{ name, phone }]);
+    } else if (recipients.length < MAX_RECIPIENT_COUNT) {
+      setRecipients([...recipients, { name, phone }]);
+    } else {
+      showToast(`You can ask up to ${MAX_RECIPIENT_COUNT} people at a time.`, {
+        tone: 'info',
+      });
+    }
+  }
+
+  /** @returns {import('../../api/schema').BatchInput} */
+  function buildBatch(deliveryChannel) {
+    const content = {
+      type,
+      body,
+      recipients,
+      deliveryChannel,
+      ...(type === 'referral' && offer && { offer }),
+    };
+    // An unchanged draft keeps its id, so a second tap or a retry creates nothing new.
+    return { id: deriveId(JSON.stringify(content), draftId), ...content };
+  }
+
+  return {
+    type,
+    recipients,
+    body,
+    offer,
+    bodyError: findBodyError(body),
+    isBodyLoading,
+    isReady: recipients.length > 0 && !isBodyLoading,
+    hasUnsavedChanges:
+      recipients.length > 1 ||
+      Object.values(editedBodies).some(Boolean) ||
+      editedOffer !== undefined,
+    replacedBatchId: params.batchId,
+    setType,
+    setBody: text => setEditedBodies(bodies => ({ ...bodies, [type]: text })),
+    setOffer,
+    toggleRecipient,
+    buildBatch,
+  };
+}
