@@ -6,7 +6,5 @@ export function useInsights(monthCount) {
   return useQuery({
     queryKey: [...QUERY_KEYS.insights, monthCount],
     queryFn: () => getInsights(monthCount),
-    // Nearly every action changes a figure, so the screen refetches each time it opens.
-    staleTime: 0,
   });
 }
