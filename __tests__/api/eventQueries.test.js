@@ -4,11 +4,9 @@ import { createQueryClient } from '../../src/api/queryClient';
 import { QUERY_KEYS } from '../../src/api/queryKeys';
 
 /** Handles `eventTypes` during a query's first fetch, and returns its total fetch count. */
-async function countFetches(queryKey, eventTypes) {
+async function countFetches(queryKey, eventTypes, fetchData = async () => []) {
   const queryClient = createQueryClient();
-  const queryFn = jest.fn(
-    () => new Promise(resolve => setTimeout(resolve, 0, [])),
-  );
+  const queryFn = jest.fn(fetchData);
   const unsubscribe = new QueryObserver(queryClient, {
     queryKey,
     queryFn,
@@ -32,4 +30,12 @@ test('a restarted stream refetches a query that no other event names', async () 
 
 test('an unknown event type refetches nothing', async () => {
   expect(await countFetches(QUERY_KEYS.messages, ['unknown.type'])).toBe(1);
+});
+
+test('a fetch that fails after the event is not repeated', async () => {
+  const failFetch = () => Promise.reject(new Error('timeout'));
+
+  expect(
+    await countFetches(QUERY_KEYS.messages, ['sms.updated'], failFetch),
+  ).toBe(1);
 });

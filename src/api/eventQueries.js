@@ -48,11 +48,17 @@ const JOIN_RUNNING_FETCH = { cancelRefetch: false };
  * a slow connection. It therefore finishes first, and the whole burst shares one more fetch.
  */
 async function invalidateAfterRunningFetch(queryClient, queryKey) {
+  const eventTime = Date.now();
   await queryClient.refetchQueries(
     { queryKey, fetchStatus: 'fetching' },
     JOIN_RUNNING_FETCH,
   );
-  await queryClient.invalidateQueries({ queryKey }, JOIN_RUNNING_FETCH);
+  // Repeating a fetch that has just timed out would hold back its error state.
+  const predicate = query => query.state.errorUpdatedAt < eventTime;
+  await queryClient.invalidateQueries(
+    { queryKey, predicate },
+    JOIN_RUNNING_FETCH,
+  );
 }
 
 /** @param {import('./eventSocket').ServerEvent} event */
