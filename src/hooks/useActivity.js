@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
+import { invalidateQueryKeys } from '../api/queryClient';
 import { QUERY_KEYS } from '../api/queryKeys';
 import {
   listActivities,
@@ -13,20 +14,27 @@ export function useActivities() {
   return usePagedQuery({
     queryKey: QUERY_KEYS.activity,
     fetchPage: listActivities,
-    refetchOnMount: 'always',
   });
 }
 
-/** Marks visible `activities` as read. The list is not refetched, so new ones stay highlighted. */
+/** Marks visible `activities` as read, and returns the ids of those that it has marked. */
 export function useMarkActivitiesRead(activities = []) {
   const queryClient = useQueryClient();
   const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();
-  const newestUnreadId = activities.find(activity => !activity.isRead)?.id;
+  const [markedIds, setMarkedIds] = useState([]);
+  const unreadIds = activities
+    .filter(({ isRead }) => !isRead)
+    .map(({ id }) => id);
+  const [newestUnreadId] = unreadIds;
   const { mutate: markRead } = useMutation({
     mutationFn: markActivitiesRead,
+    onMutate: () => setMarkedIds(ids => [...ids, ...unreadIds]),
     onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: QUERY_KEYS.unreadCounts }),
+      invalidateQueryKeys(queryClient, [
+        QUERY_KEYS.activity,
+        QUERY_KEYS.unreadCounts,
+      ]),
   });
 
   useEffect(() => {
@@ -34,4 +42,6 @@ export function useMarkActivitiesRead(activities = []) {
       markRead(newestUnreadId);
     }
   }, [isOnline, isVisible, markRead, newestUnreadId]);
+
+  return markedIds;
 }

@@ -22,8 +22,14 @@ test('shows the empty state without entries', async () => {
   expect(await screen.findByText('No activity yet')).toBeOnTheScreen();
 });
 
-test('announces an unread entry as unread', async () => {
+test('keeps an entry highlighted after marking it as read', async () => {
+  api.setResponse('POST /activities/{activity_id}/read', () => {
+    api.tables['/activities'] = [{ ...AWARD, isRead: true, body: 'Refetched' }];
+    return {};
+  });
   await renderActivity([AWARD]);
+
+  await screen.findByText('Refetched');
 
   expect(
     await screen.findByRole('button', { name: /^New award, unread/ }),

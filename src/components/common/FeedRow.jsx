@@ -29,7 +29,7 @@ export default function FeedRow({
       {leading}
       <View style={styles.lines}>
         <View style={styles.titleLine}>
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={3} style={styles.text}>
             {title}
           </AppText>
           <AppText

@@ -25,7 +25,7 @@ const TILES_BY_KIND = {
 const DEFAULT_TILE = { icon: Bell, tint: 'teal' };
 
 /** @param {{activity: import('../../api/schema').ActivityOutput}} props */
-export default function ActivityRow({ activity, onPress }) {
+export default function ActivityRow({ activity, isNew, onPress }) {
   const tile = TILES_BY_KIND[activity.kind] ?? DEFAULT_TILE;
   return (
     <FeedRow
@@ -33,8 +33,8 @@ export default function ActivityRow({ activity, onPress }) {
       title={activity.title}
       preview={activity.body}
       date={activity.createdAt}
-      unreadLabel={!activity.isRead && 'unread'}
-      unreadMark={!activity.isRead && <View style={styles.unreadDot} />}
+      unreadLabel={isNew && 'unread'}
+      unreadMark={isNew && <View style={styles.unreadDot} />}
       onPress={onPress}
     />
   );

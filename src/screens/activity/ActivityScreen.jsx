@@ -8,7 +8,7 @@ import ActivityRow from './ActivityRow';
 export default function ActivityScreen({ navigation }) {
   const activitiesQuery = useActivities();
   const openDeepLink = useOpenDeepLink();
-  useMarkActivitiesRead(activitiesQuery.data);
+  const markedIds = useMarkActivitiesRead(activitiesQuery.data);
 
   const emptyState = {
     icon: Bell,
@@ -29,6 +29,7 @@ export default function ActivityScreen({ navigation }) {
         renderItem={activity => (
           <ActivityRow
             activity={activity}
+            isNew={!activity.isRead || markedIds.includes(activity.id)}
             onPress={() => openDeepLink(activity.url)}
           />
         )}

@@ -1,7 +1,6 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import { useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
@@ -9,36 +8,34 @@ import Card from '../../components/common/Card';
 import StateMessage from '../../components/common/StateMessage';
 import { draftChanged, selectDraft } from '../../store/messageDraftsSlice';
 import { COLORS, SPACING } from '../../theme';
-import { formatPhone } from '../../utils/phone';
+
+// A shorter window has no room for the illustration above the suggestion.
+const TALL_WINDOW_HEIGHT = 660;
 
 export default function EmptyThread({ conversation }) {
-  const { referralId, leadPhone, suggestedBody, sendRefusal } = conversation;
+  const { referralId, suggestedBody, sendRefusal } = conversation;
   const dispatch = useDispatch();
-  const scrollViewRef = useRef(null);
-  const hasDraft = useSelector(
-    state => selectDraft(state, referralId).body !== '',
-  );
+  const draft = useSelector(state => selectDraft(state, referralId));
+  const hasSuggestion = !sendRefusal && draft.body === '';
+  const isWindowTall = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
 
   return (
     <ScrollView
-      ref={scrollViewRef}
-      // On a short screen, the suggestion matters more than the illustration above it.
-      onContentSizeChange={() =>
-        scrollViewRef.current.scrollToEnd({ animated: false })
-      }
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
-      <StateMessage
-        icon={MessageCircle}
-        title="No messages yet"
-        message={
-          sendRefusal
-            ? `You can't text ${formatPhone(leadPhone)} from here.`
-            : `What you write goes to ${formatPhone(leadPhone)} as a text. Replies show up here.`
-        }
-      />
-      {!sendRefusal && !hasDraft && (
+      {(isWindowTall || !hasSuggestion) && (
+        <StateMessage
+          icon={MessageCircle}
+          title="No messages yet"
+          message={
+            sendRefusal
+              ? "You can't text this lead from Saakh."
+              : 'What you write reaches them as a text. Their replies show up here.'
+          }
+        />
+      )}
+      {hasSuggestion && (
         <Card>
           <AppText variant="label" color={COLORS.link}>
             Suggested first message
@@ -60,5 +57,5 @@ export default function EmptyThread({ conversation }) {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: SPACING.screen },
+  content: { flexGrow: 1, justifyContent: 'flex-end', padding: SPACING.screen },
 });
