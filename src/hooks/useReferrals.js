@@ -10,6 +10,7 @@ import {
 } from '../services/referralService';
 import { useApiMutation } from './useApiMutation';
 import { usePagedQuery } from './usePagedQuery';
+import { useToast } from './useToast';
 
 const STATUS_DEPENDENT_KEYS = [
   QUERY_KEYS.referrals,
@@ -42,8 +43,10 @@ export function useAddReferral() {
 }
 
 export function useUpdateReferralStatus(referralId) {
+  const showToast = useToast();
   return useApiMutation({
     mutationFn: status => updateReferralStatus(referralId, status),
+    onSuccess: ({ status }) => showToast(`Marked as ${status}`),
     invalidatedKeys: STATUS_DEPENDENT_KEYS,
   });
 }

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useFollowUpNotifications } from '../hooks/useFollowUps';
 import { useLiveUpdates, usePushNotifications } from '../hooks/usePush';
 import { useUnreadCounts } from '../hooks/useUnreadCounts';
 import HomeScreen from '../screens/home/HomeScreen';
@@ -14,6 +15,7 @@ export default function TabNavigator() {
   const { messageCount } = useUnreadCounts();
   useLiveUpdates();
   usePushNotifications();
+  useFollowUpNotifications();
 
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>

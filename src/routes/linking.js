@@ -31,6 +31,7 @@ export const LINKING = {
       PayoutSettings: 'payout-settings',
       Privacy: 'privacy',
       ReferralDetail: 'referrals/:referralId',
+      ReferralNotes: 'referrals/:referralId/notes',
       RequestDetail: 'requests/:requestId',
       RequestQrCode: 'requests/:requestId/qr-code',
       Requests: 'requests',

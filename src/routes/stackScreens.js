@@ -14,6 +14,7 @@ import PayoutsScreen from '../screens/payouts/PayoutsScreen';
 import EditProfileScreen from '../screens/profile/EditProfileScreen';
 import AddReferralScreen from '../screens/referrals/AddReferralScreen';
 import ReferralDetailScreen from '../screens/referrals/ReferralDetailScreen';
+import ReferralNotesScreen from '../screens/referrals/ReferralNotesScreen';
 import BatchResultsScreen from '../screens/requests/BatchResultsScreen';
 import RequestDetailScreen from '../screens/requests/RequestDetailScreen';
 import RequestQrCodeScreen from '../screens/requests/RequestQrCodeScreen';
@@ -47,6 +48,7 @@ export const STACK_SCREENS = {
   PayoutSettings: PayoutSettingsScreen,
   Privacy: PrivacyScreen,
   ReferralDetail: ReferralDetailScreen,
+  ReferralNotes: ReferralNotesScreen,
   RequestDetail: RequestDetailScreen,
   RequestQrCode: RequestQrCodeScreen,
   Requests: RequestsScreen,

@@ -10,13 +10,10 @@ from saakh.offers.schemas import Offer
 from saakh.payouts.queries import list_referral_payouts
 from saakh.referrals.creation import find_original_referral
 from saakh.referrals.schemas import ReferralDetailOutput, ReferralWarning
+from saakh.referrer_pages.service import IS_PAGE_ACTIVE
 from saakh.runtime import AnyRow, Reader
 
-HAS_REFERRER_PAGE = exists().where(
-    ReferrerPage.id == Referral.referrer_page_id,
-    ReferrerPage.revoked_at.is_(None),
-    ReferrerPage.expires_at > bindparam("now"),
-)
+HAS_REFERRER_PAGE = exists().where(ReferrerPage.id == Referral.referrer_page_id, IS_PAGE_ACTIVE)
 SELECT_REFERRAL = select(Referral, HAS_REFERRER_PAGE.label("has_referrer_page")).where(
     Referral.id == bindparam("referral_id"), Referral.rep_id == bindparam("rep_id")
 )
