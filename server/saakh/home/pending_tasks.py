@@ -45,6 +45,7 @@ def select_latest_tasks(
             Referral.id.label("referral_id"),
             Referral.lead_name,
             Referral.referrer_name,
+            Referral.sold_at,
             occurred_at.label("occurred_at"),
             payout.label("payout"),
         )

@@ -26,6 +26,7 @@ class PendingTaskOutput(Schema):
     referral_id: UUID
     lead_name: str
     referrer_name: str
+    sold_at: datetime | None
     occurred_at: datetime
     payout: PendingPayoutOutput | None
 
