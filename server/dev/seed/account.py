@@ -8,6 +8,7 @@ from sqlalchemy import insert
 from dev.factory import REP_NAME
 from dev.fakes.directory_data import COMPANIES
 from dev.seed.batch import SeedBatch
+from saakh.companies.sync import SYNC_INTERVALS
 from saakh.models.activity import ActivityKind
 from saakh.models.company import CompanyLink, CompanyLinkStatus
 from saakh.models.offer import PayoutMode
@@ -104,6 +105,7 @@ def add_account_rows(batch: SeedBatch) -> None:
         status=CompanyLinkStatus.CONNECTED,
         created_at=created_at,
         decided_at=decided_at,
+        next_sync_at=batch.now + SYNC_INTERVALS[CompanyLinkStatus.CONNECTED],
     )
     batch.add_activity(
         ActivityKind.COMPANY_CONNECTED,
