@@ -5,7 +5,13 @@ from uuid import UUID
 from dev.fakes.directory_data import AWARD_RULES, COMPANIES
 from dev.fakes.store import FakeStore
 from saakh.models.company import CompanyLinkStatus
-from saakh.providers.directory import AwardDefinition, Company, DirectoryError, LinkRequest
+from saakh.providers.directory import (
+    AwardDefinition,
+    Company,
+    DirectoryError,
+    DirectoryResponseError,
+    LinkRequest,
+)
 
 TIMEOUT_SECONDS = 5
 
@@ -79,5 +85,6 @@ class FakeDirectoryProvider:
         behavior = await self.get_behavior()
         if behavior is DirectoryBehavior.TIME_OUT:
             await asyncio.sleep(TIMEOUT_SECONDS)
-        if behavior is not DirectoryBehavior.RESPOND:
             raise DirectoryError(f"behavior={behavior}")
+        if behavior is DirectoryBehavior.REFUSE:
+            raise DirectoryResponseError(f"behavior={behavior}")

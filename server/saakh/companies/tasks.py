@@ -1,8 +1,11 @@
-"""A DirectoryError fails a row task and leaves its row, which a periodic task enqueues again."""
+"""A failed directory call leaves its row, which a periodic task enqueues again."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 from uuid import UUID
 
+import structlog
 from sqlalchemy import delete, select, update
 
 from saakh.companies.sync import (
@@ -12,22 +15,39 @@ from saakh.companies.sync import (
     sync_company_link,
 )
 from saakh.models.company import CompanyLink, CompanyLinkWithdrawal
+from saakh.providers.directory import DirectoryResponseError
 from saakh.runtime import Runtime
 from saakh.task_registry import TaskRegistry
+
+logger = structlog.get_logger()
+
+
+@contextmanager
+def log_response_error(link_id: UUID) -> Iterator[None]:
+    """Keep an error about `link_id` from blocking the other links of its batch.
+
+    A timeout still ends the batch, because waiting once per link would occupy the worker.
+    """
+    try:
+        yield
+    except DirectoryResponseError as error:
+        logger.warning("directory_call_failed", link_id=str(link_id), reason=str(error))
 
 
 async def sync_link(runtime: Runtime, link_id: UUID) -> None:
     if directory := runtime.providers.directory:
-        await sync_company_link(runtime, directory, link_id)
+        with log_response_error(link_id):
+            await sync_company_link(runtime, directory, link_id)
 
 
 async def withdraw_link(runtime: Runtime, link_id: UUID) -> None:
     if directory := runtime.providers.directory:
-        await directory.withdraw_link_request(link_id)
-        async with runtime.begin() as transaction:
-            await transaction.execute(
-                delete(CompanyLinkWithdrawal).where(CompanyLinkWithdrawal.id == link_id)
-            )
+        with log_response_error(link_id):
+            await directory.withdraw_link_request(link_id)
+            async with runtime.begin() as transaction:
+                await transaction.execute(
+                    delete(CompanyLinkWithdrawal).where(CompanyLinkWithdrawal.id == link_id)
+                )
 
 
 async def enqueue_due_link_syncs(runtime: Runtime) -> None:

@@ -17,7 +17,11 @@ DirectoryText = Annotated[str, build_text_validator(200)]
 
 
 class DirectoryError(Exception):
-    """The directory timed out, refused the call, or answered outside its contract."""
+    """The call failed. The base class means that the directory did not answer in time."""
+
+
+class DirectoryResponseError(DirectoryError):
+    """The directory answered with an error status, or with a body outside its contract."""
 
 
 class Company(Schema):

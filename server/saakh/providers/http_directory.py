@@ -10,7 +10,13 @@ from pydantic import OnErrorOmit, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from saakh.models.company import CompanyLinkStatus
-from saakh.providers.directory import AwardDefinition, Company, DirectoryError, LinkRequest
+from saakh.providers.directory import (
+    AwardDefinition,
+    Company,
+    DirectoryError,
+    DirectoryResponseError,
+    LinkRequest,
+)
 from saakh.schemas import Schema
 from saakh.settings import BaseUrl
 
@@ -77,8 +83,10 @@ class HttpDirectoryProvider:
             async with asyncio.timeout(self._timeout_seconds):
                 yield
         except httpx.HTTPStatusError as error:
-            raise DirectoryError(f"status_code={error.response.status_code}") from error
-        except (httpx.HTTPError, TimeoutError, ValidationError) as error:
+            raise DirectoryResponseError(f"status_code={error.response.status_code}") from error
+        except ValidationError as error:
+            raise DirectoryResponseError(f"body is not a valid {error.title}") from error
+        except (httpx.HTTPError, TimeoutError) as error:
             raise DirectoryError(f"error_type={type(error).__name__}") from error
 
 

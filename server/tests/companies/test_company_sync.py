@@ -8,7 +8,6 @@ from saakh.companies.sync import sync_company_link
 from saakh.companies.tasks import enqueue_due_link_syncs, requeue_link_withdrawals
 from saakh.models.activity import Activity
 from saakh.models.company import CompanyLinkStatus
-from saakh.providers.directory import DirectoryError
 
 SURYODAY = {"companyId": "suryoday"}
 
@@ -112,6 +111,29 @@ async def test_poll_submits_a_link_whose_task_was_lost(client, fakes, task_queue
     assert len(await fakes.directory.list_link_requests()) == 1
 
 
+async def test_poll_recovers_after_the_directory_refused_it(client, fakes, link_id, poll_after):
+    await fakes.directory.set_link_status(link_id, CompanyLinkStatus.CONNECTED)
+    await fakes.directory.set_behavior(DirectoryBehavior.REFUSE)
+    await poll_after(timedelta(minutes=5))
+    await fakes.directory.set_behavior(DirectoryBehavior.RESPOND)
+
+    await poll_after(timedelta(minutes=5))
+
+    assert await get_link_status(client) == "connected"
+
+
+@pytest.mark.parametrize(
+    ("decision", "stale_status"),
+    [("connected", "pending"), ("rejected", "pending"), ("rejected", "connected")],
+)
+async def test_stale_status_does_not_undo_a_decision(client, decide_link, decision, stale_status):
+    await decide_link(decision)
+
+    await decide_link(stale_status)
+
+    assert await get_link_status(client) == decision
+
+
 async def test_rejected_rep_can_ask_again(client, decide_link):
     await decide_link("rejected")
 
@@ -146,8 +168,7 @@ async def test_withdrawal_reaches_the_directory_after_an_outage(
 ):
     await fakes.directory.set_behavior(DirectoryBehavior.REFUSE)
     await client.delete("/company-link")
-    with pytest.raises(DirectoryError):
-        await run_tasks()
+    await run_tasks()
     await fakes.directory.set_behavior(DirectoryBehavior.RESPOND)
 
     await requeue_link_withdrawals(runtime)

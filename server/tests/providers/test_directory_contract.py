@@ -10,7 +10,7 @@ from httpx import ASGITransport
 from dev.fakes.directory import DirectoryBehavior
 from dev.fakes.directory_data import AWARD_RULES, COMPANIES
 from saakh.models.company import CompanyLinkStatus
-from saakh.providers.directory import DirectoryError, LinkRequest
+from saakh.providers.directory import DirectoryError, DirectoryResponseError, LinkRequest
 from saakh.providers.http_directory import DirectorySettings, create_directory_provider
 
 API_KEY = "test-api-key"
@@ -134,8 +134,8 @@ async def test_award_rules_are_listed(directory):
         ("list_award_rules", []),
     ],
 )
-async def test_refused_call_raises_directory_error(directory, fakes, method_name, arguments):
+async def test_refused_call_raises_a_response_error(directory, fakes, method_name, arguments):
     await fakes.directory.set_behavior(DirectoryBehavior.REFUSE)
 
-    with pytest.raises(DirectoryError):
+    with pytest.raises(DirectoryResponseError):
         await getattr(directory, method_name)(*arguments)

@@ -5,7 +5,7 @@ from uuid import uuid4
 import pytest
 from httpx import ConnectError, MockTransport, Response
 
-from saakh.providers.directory import DirectoryError, LinkRequest
+from saakh.providers.directory import DirectoryError, DirectoryResponseError, LinkRequest
 from saakh.providers.http_directory import DirectorySettings, create_directory_provider
 
 URL = "https://directory.example"
@@ -62,10 +62,10 @@ async def test_unreachable_directory_raises_directory_error():
         await create_directory(refuse_connection).search_companies("sury")
 
 
-async def test_body_outside_the_contract_raises_directory_error():
+async def test_body_outside_the_contract_raises_a_response_error():
     directory = create_directory(lambda request: Response(200, html="<h1>Maintenance</h1>"))
 
-    with pytest.raises(DirectoryError, match="ValidationError"):
+    with pytest.raises(DirectoryResponseError):
         await directory.list_award_rules()
 
 
