@@ -30,9 +30,16 @@ async def send_sms(runtime: Runtime, sms_id: UUID) -> None:
             .values(lease_expires_at=transaction.now + LEASE_DURATION)
             .returning(OutboundSms)
         )
-    sms = result.first()
-    if sms is None:
-        return
+        sms = result.first()
+        if sms is None:
+            return
+        # A STOP that arrived after the text was queued still blocks it. The query is part of the
+        # claim, so that its failure cannot leave a lease on a text that was never submitted.
+        if await find_opted_out_phones(transaction, [sms.recipient]):
+            await record_delivery_status(
+                transaction, sms_id, SmsStatus.FAILED, SmsFailureReason.OPTED_OUT
+            )
+            return
 
     try:
         failure_reason = await submit_sms(runtime, sms)
@@ -49,9 +56,6 @@ async def send_sms(runtime: Runtime, sms_id: UUID) -> None:
 async def submit_sms(runtime: Runtime, sms: AnyRow) -> SmsFailureReason | None:
     if runtime.providers.sms is None:
         return SmsFailureReason.REJECTED
-    # A STOP that arrived after the text was queued still blocks it.
-    if await find_opted_out_phones(runtime, [sms.recipient]):
-        return SmsFailureReason.OPTED_OUT
     try:
         await runtime.providers.sms.send_sms(sms.id, sms.sender, sms.recipient, sms.body)
     except SmsRejectedError:
