@@ -15,7 +15,7 @@ from saakh.payouts.resolution import (
 )
 from saakh.providers.payout import TransferResult, build_idempotency_key
 from saakh.runtime import Runtime
-from saakh.settings import DatabaseSettings
+from saakh.settings import DatabaseSettings, SettingsError, load_settings
 
 
 def build_parser() -> ArgumentParser:
@@ -70,10 +70,10 @@ async def run_handler(arguments: Namespace) -> None:
 
 def main() -> None:
     arguments = build_parser().parse_args()
-    if arguments.command == "migrate":
-        migrate_database(DatabaseSettings().database_url)
-        return
     try:
-        asyncio.run(run_handler(arguments))
-    except PayoutNotResolvableError as error:
+        if arguments.command == "migrate":
+            migrate_database(load_settings(DatabaseSettings).database_url)
+        else:
+            asyncio.run(run_handler(arguments))
+    except (PayoutNotResolvableError, SettingsError) as error:
         sys.exit(str(error))

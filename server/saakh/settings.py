@@ -1,10 +1,46 @@
 """Server settings. Each field is read from the environment variable of the same name."""
 
-from typing import Annotated
+from typing import Annotated, TypeVar
 from urllib.parse import urlsplit
 
-from pydantic import AfterValidator, BeforeValidator, Field, SecretStr
+from pydantic import AfterValidator, BeforeValidator, Field, PositiveInt, SecretStr, ValidationError
+from pydantic_core import ErrorDetails, PydanticCustomError
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
+
+MIN_SECRET_LENGTH = 32
+# Catches a secret that was padded or repeated to reach the length.
+MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+SettingsT = TypeVar("SettingsT", bound=BaseSettings)
+
+
+class SettingsError(ValueError):
+    """Its message is one line that names the environment variables, and never their values."""
+
+
+def load_settings(settings_class: type[SettingsT]) -> SettingsT:
+    try:
+        return settings_class()
+    except ValidationError as error:
+        prefix = settings_class.model_config["env_prefix"]
+        problems = [describe_invalid_variable(prefix, details) for details in error.errors()]
+        raise SettingsError("; ".join(problems)) from None
+
+
+def describe_invalid_variable(prefix: str, details: ErrorDetails) -> str:
+    name = f"{prefix}{details['loc'][0]}".upper()
+    return f"{name} is not set" if details["type"] == "missing" else f"{name}: {details['msg']}"
+
+
+def require_strong_secret(secret: SecretStr) -> SecretStr:
+    value = secret.get_secret_value()
+    if len(value) < MIN_SECRET_LENGTH or len(set(value)) < MIN_SECRET_DISTINCT_CHARACTERS:
+        raise PydanticCustomError(
+            "weak_secret",
+            "must be at least {min_length} random characters, as from `openssl rand -hex 32`",
+            {"min_length": MIN_SECRET_LENGTH},
+        )
+    return secret
 
 
 def split_comma_separated(value: object) -> object:
@@ -15,7 +51,7 @@ def split_comma_separated(value: object) -> object:
 
 CommaSeparated = Annotated[list[str], NoDecode, BeforeValidator(split_comma_separated)]
 BaseUrl = Annotated[str, Field(pattern="^https?://"), AfterValidator(lambda url: url.rstrip("/"))]
-Secret = Annotated[SecretStr, Field(min_length=32)]
+Secret = Annotated[SecretStr, AfterValidator(require_strong_secret)]
 # A SHA-256 digest as keytool and the Play Console print it.
 Fingerprint = Annotated[str, Field(pattern="^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 Fingerprints = Annotated[list[Fingerprint], NoDecode, BeforeValidator(split_comma_separated)]
@@ -26,12 +62,12 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
 
 
 class Settings(DatabaseSettings):
-    database_pool_size: int = 5
-    redis_url: str
+    database_pool_size: PositiveInt = 5
+    redis_url: str = Field(pattern="^rediss?://")
     redis_key_prefix: str = "saakh:"
     public_url: BaseUrl
 

@@ -18,7 +18,7 @@ from saakh.providers.directory import (
     LinkRequest,
 )
 from saakh.schemas import Schema
-from saakh.settings import BaseUrl
+from saakh.settings import BaseUrl, SettingsError
 
 ItemT = TypeVar("ItemT")
 
@@ -96,7 +96,7 @@ def create_directory_provider(
     if settings.url is None:
         return None
     if settings.api_key is None:
-        raise ValueError("DIRECTORY_API_KEY is required when DIRECTORY_URL is set")
+        raise SettingsError("DIRECTORY_API_KEY is required when DIRECTORY_URL is set")
     client = httpx.AsyncClient(
         base_url=settings.url,
         headers={"Authorization": f"Bearer {settings.api_key.get_secret_value()}"},

@@ -16,7 +16,7 @@ from saakh.providers.payout import (
     build_idempotency_key,
 )
 from saakh.schemas import Schema
-from saakh.settings import BaseUrl
+from saakh.settings import BaseUrl, SettingsError
 
 # Shorter than both the app's request timeout and an attempt's lease.
 TIMEOUT_SECONDS = 10
@@ -88,7 +88,7 @@ def create_payout_provider(
     if settings.url is None:
         return None
     if settings.api_key is None:
-        raise ValueError("PAYOUT_GATEWAY_API_KEY is required when PAYOUT_GATEWAY_URL is set")
+        raise SettingsError("PAYOUT_GATEWAY_API_KEY is required when PAYOUT_GATEWAY_URL is set")
     headers = {"Authorization": f"Bearer {settings.api_key.get_secret_value()}"}
     return HttpPayoutProvider(
         httpx.AsyncClient(base_url=settings.url, headers=headers, transport=transport)

@@ -12,7 +12,7 @@ from pydantic import SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from saakh.providers.sms import SmsGatewayUnavailableError, SmsRejectedError, SmsResultUnknownError
-from saakh.settings import BaseUrl, Secret
+from saakh.settings import BaseUrl, Secret, load_settings
 
 TIMEOUT_SECONDS = 10
 WEBHOOK_PATH = "/webhooks/kannel"
@@ -108,4 +108,6 @@ class KannelSmsProvider:
 
 
 def create_sms_provider() -> KannelSmsProvider | None:
-    return KannelSmsProvider(KannelSettings()) if os.environ.get("KANNEL_URL") else None
+    if not os.environ.get("KANNEL_URL"):
+        return None
+    return KannelSmsProvider(load_settings(KannelSettings))

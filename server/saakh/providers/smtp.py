@@ -12,7 +12,9 @@ TIMEOUT_SECONDS = 10
 
 
 class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_prefix="SMTP_", hide_input_in_errors=True, env_ignore_empty=True
+    )
 
     host: str
     port: int = 587

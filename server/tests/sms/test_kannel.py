@@ -17,7 +17,7 @@ from saakh.providers.kannel import KannelSettings, KannelSmsProvider
 from saakh.providers.sms import SmsGatewayUnavailableError, SmsRejectedError, SmsResultUnknownError
 from tests.messages.helpers import FIRST_NUMBER, list_replies, start_conversation
 
-WEBHOOK_SECRET = "s" * 32
+WEBHOOK_SECRET = "kannel-webhook-secret-0123456789"
 BODY = "Hello"
 
 
