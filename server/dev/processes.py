@@ -6,7 +6,7 @@ import socket
 import subprocess
 import sys
 import time
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
@@ -34,12 +34,14 @@ def build_loopback_url(port: int) -> str:
 
 
 @contextmanager
-def create_scratch_storage(purpose: str) -> Iterator[DevSettings]:
-    """Yield settings for a migrated database and a Redis key prefix, and delete both on exit."""
+def create_scratch_storage(
+    purpose: str, prepare: Callable[[Settings], None] = prepare_storage
+) -> Iterator[DevSettings]:
+    """Yield settings for a new database and a Redis key prefix, and delete both on exit."""
     name = f"saakh_{purpose}_{os.getpid()}"
     database_url = replace_database_name(DevSettings().database_url, name)
     settings = DevSettings(database_url=database_url, redis_key_prefix=f"{name}:")
-    prepare_storage(settings)
+    prepare(settings)
     try:
         yield settings
     finally:
@@ -121,7 +123,7 @@ class ProcessLauncher:
 
     environment: Mapping[str, str]
     log_directory: Path
-    entry_point: str = "dev.main"
+    entry_point: str = "dev.load_test_main"
     python_path: str = sys.executable
 
     def start_api(self, port: int, *options: str) -> ServerProcess:

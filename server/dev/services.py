@@ -11,6 +11,8 @@ from saakh.database import CONNECT_TIMEOUT_SECONDS
 from saakh.migrations import migrate_database
 from saakh.settings import Settings
 
+TERMINATION_TIMEOUT_MS = 5000
+
 
 def replace_database_name(database_url: str, database_name: str) -> str:
     url = make_url(database_url).set(drivername="postgresql", database=database_name)
@@ -41,14 +43,19 @@ def connect_to_redis(redis_url: str) -> Redis:
     return redis
 
 
-def prepare_storage(settings: Settings) -> None:
-    """Check both servers, create the database if it is missing, and migrate it."""
-    connect_to_redis(settings.redis_url).close()
+def create_database(settings: Settings) -> None:
+    """Create the database of `settings`, unless it exists."""
     name = get_database_name(settings.database_url)
     with connect_to_postgres(settings.database_url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
-            create_database = SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
-            connection.execute(create_database.format(Identifier(name)))
+            statement = SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
+            connection.execute(statement.format(Identifier(name)))
+
+
+def prepare_storage(settings: Settings) -> None:
+    """Check both servers, create the database if it is missing, and migrate it."""
+    connect_to_redis(settings.redis_url).close()
+    create_database(settings)
     migrate_database(settings.database_url)
 
 
@@ -63,3 +70,13 @@ def delete_storage(settings: Settings) -> None:
     name = Identifier(get_database_name(settings.database_url))
     with connect_to_postgres(settings.database_url) as connection:
         connection.execute(SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(name))
+
+
+def terminate_database_connections(settings: Settings) -> None:
+    """End every client's connection to the database of `settings`, and wait for each to close."""
+    with connect_to_postgres(settings.database_url) as connection:
+        connection.execute(
+            "SELECT pg_terminate_backend(pid, %s) FROM pg_stat_activity"
+            " WHERE datname = %s AND backend_type = 'client backend'",
+            [TERMINATION_TIMEOUT_MS, get_database_name(settings.database_url)],
+        )

@@ -6,14 +6,23 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
+from starlette.types import ASGIApp
 
 from saakh.error_handlers import ErrorBody, register_error_handlers
 from saakh.events.hub import EventHub
 from saakh.middleware.body_limit import BodyLimitMiddleware
+from saakh.middleware.request_log import RequestLogMiddleware
+from saakh.middleware.security_headers import SecurityHeadersMiddleware
 from saakh.providers import Providers
 from saakh.routers import ROUTERS
 from saakh.runtime import Runtime
 from saakh.settings import Settings
+
+
+class SaakhApi(FastAPI):
+    def build_middleware_stack(self) -> ASGIApp:
+        # Middleware from add_middleware never sees the response to an unhandled error.
+        return RequestLogMiddleware(SecurityHeadersMiddleware(super().build_middleware_stack()))
 
 
 def create_app(settings: Settings, providers: Providers) -> FastAPI:
@@ -26,7 +35,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
             yield
         await runtime.close()
 
-    app = FastAPI(
+    app = SaakhApi(
         title="Saakh API",
         version=version("saakh"),
         lifespan=manage_lifespan,

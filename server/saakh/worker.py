@@ -1,8 +1,11 @@
 """The Celery application."""
 
 import asyncio
+from collections.abc import Iterator
+from contextlib import contextmanager
 from uuid import UUID
 
+import structlog
 from celery import Celery
 
 from saakh.activity.tasks import registry as activity_tasks
@@ -31,6 +34,17 @@ PERIODIC_TASKS = {
     task.__name__: task for registry in REGISTRIES for task in registry.periodic_tasks
 }
 
+logger = structlog.get_logger()
+
+
+@contextmanager
+def log_task_failure(**fields: str) -> Iterator[None]:
+    """Suppress the error. Celery would log its message, and skip the remaining rows."""
+    try:
+        yield
+    except Exception:
+        logger.exception("task_failed", **fields)
+
 
 def create_worker(settings: Settings, providers: Providers) -> Celery:
     celery = create_celery(settings)
@@ -41,11 +55,13 @@ def create_worker(settings: Settings, providers: Providers) -> Celery:
     @celery.task(name="run_row_task", shared=False)
     def run_row_task(task_name: str, row_ids: list[UUID]) -> None:
         for row_id in row_ids:
-            runner.run(ROW_TASKS[task_name](runtime, row_id))
+            with log_task_failure(task_name=task_name, row_id=str(row_id)):
+                runner.run(ROW_TASKS[task_name](runtime, row_id))
 
     @celery.task(name="run_periodic_task", shared=False)
     def run_periodic_task(task_name: str) -> None:
-        runner.run(PERIODIC_TASKS[task_name](runtime))
+        with log_task_failure(task_name=task_name):
+            runner.run(PERIODIC_TASKS[task_name](runtime))
 
     celery.conf.beat_schedule = {
         task.__name__: {
