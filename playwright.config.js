@@ -7,6 +7,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 300_000 },
   ],
   webServer: WEB_SERVERS,
   forbidOnly: Boolean(process.env.CI),
