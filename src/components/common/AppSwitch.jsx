@@ -1,17 +1,27 @@
-import { Switch } from 'react-native';
-import { COLORS } from '../../theme';
+import { StyleSheet, Switch } from 'react-native';
+import { COLORS, SPACING } from '../../theme';
 
 const TRACK_COLORS = { false: COLORS.icon, true: COLORS.teal };
 
 /** The platform's switch in the app's colors. `label` is the accessibility label. */
-export default function AppSwitch({ label, ...switchProps }) {
+export default function AppSwitch({ label, value, ...switchProps }) {
   return (
     <Switch
-      aria-label={label}
+      accessible
+      accessibilityLabel={label}
+      accessibilityState={{ checked: value }}
+      value={value}
+      hitSlop={SPACING.md}
       trackColor={TRACK_COLORS}
       thumbColor={COLORS.surface}
       ios_backgroundColor={TRACK_COLORS.false}
+      style={styles.control}
       {...switchProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS, Switch aligns itself to the top of a row.
+  control: { alignSelf: 'center' },
+});
