@@ -1,6 +1,7 @@
 import { useProfile } from '../hooks/useProfile';
 import ProfileSetupScreen from '../screens/profile/ProfileSetupScreen';
 import StartupScreen from '../screens/root/StartupScreen';
+import PasskeyOfferSheet from '../screens/settings/PasskeyOfferSheet';
 import OutboxSync from './OutboxSync';
 import { Stack, useStackOptions } from './Stack';
 import { STACK_SCREENS } from './stackScreens';
@@ -13,11 +14,13 @@ export default function SignedInNavigator() {
   if (!profileQuery.data) {
     return <StartupScreen query={profileQuery} />;
   }
+  const isPublished = profileQuery.data.publicUrl !== null;
   return (
     <>
-      {Boolean(profileQuery.data.publicUrl) && <OutboxSync />}
+      {isPublished && <OutboxSync />}
+      {isPublished && <PasskeyOfferSheet />}
       <Stack.Navigator screenOptions={screenOptions}>
-        {profileQuery.data.publicUrl ? (
+        {isPublished ? (
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             {Object.entries(STACK_SCREENS).map(([name, component]) => (

@@ -13,6 +13,7 @@ import { useApiForm } from '../../hooks/useApiForm';
 import { useRequestCode } from '../../hooks/useSession';
 import { COLORS, RADII, SPACING } from '../../theme';
 import BrandPanel from './BrandPanel';
+import PasskeySignInButton from './PasskeySignInButton';
 
 export default function SignInScreen({ navigation }) {
   const insets = useSafeAreaInsets();
@@ -52,6 +53,7 @@ export default function SignInScreen({ navigation }) {
           isLoading={form.isSubmitting}
           onPress={form.submit}
         />
+        <PasskeySignInButton onError={() => form.setFocus('email')} />
       </Card>
       <View style={styles.privacyRow}>
         <AppText variant="detail" color={COLORS.textSecondary}>
