@@ -24,6 +24,7 @@ export const COLORS = {
   textInverse: '#FFFFFF',
 
   transparent: 'transparent',
+  panelInset: 'rgba(0, 0, 0, 0.24)',
   panelRing: 'rgba(255, 255, 255, 0.08)',
   panelTrack: 'rgba(255, 255, 255, 0.22)',
 };

@@ -4,7 +4,8 @@ import { COLORS } from '../../theme';
 
 const STAR_VALUES = [1, 2, 3, 4, 5];
 
-export default function StarRating({ rating, size = 14 }) {
+export default function StarRating({ rating, size = 14, isOnPanel = false }) {
+  const emptyColor = isOnPanel ? COLORS.panelTrack : COLORS.border;
   return (
     <View
       accessible
@@ -13,7 +14,7 @@ export default function StarRating({ rating, size = 14 }) {
       style={styles.row}
     >
       {STAR_VALUES.map(value => {
-        const color = value <= Math.round(rating) ? COLORS.star : COLORS.border;
+        const color = value <= Math.round(rating) ? COLORS.star : emptyColor;
         return <Star key={value} size={size} color={color} fill={color} />;
       })}
     </View>
