@@ -18,6 +18,6 @@ export default function DetailRow({ label, value }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.md },
-  label: { maxWidth: '50%' },
-  value: { flex: 1 },
+  label: { flexShrink: 0, maxWidth: '50%' },
+  value: { flex: 1, minWidth: 0 },
 });
