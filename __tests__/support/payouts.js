@@ -36,11 +36,11 @@ export async function renderPayoutDetail(fields, options) {
   return { ...result, payout };
 }
 
-/** Makes `route` apply `fields` to the stored `payout`, and respond with the result. */
+/** Makes `route` store `payout` with `fields` applied, and respond with it. */
 export function setPayoutUpdate(route, payout, fields) {
   const path = `/payouts/${payout.id}`;
   api.setResponse(route, () => {
-    api.tables[path] = { ...api.tables[path], ...fields };
+    api.tables[path] = { attempts: [], ...payout, ...fields };
     return { body: api.tables[path] };
   });
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { QUERY_KEYS } from '../api/queryKeys';
 import { useAdapters } from '../context/AdaptersContext';
 import {
@@ -15,6 +15,7 @@ import {
   updatePayeeUpi,
 } from '../services/payoutService';
 import { useApiMutation } from './useApiMutation';
+import { useDeviceAction } from './useDeviceAction';
 import { usePagedQuery } from './usePagedQuery';
 
 const invalidatedKeys = [
@@ -24,6 +25,8 @@ const invalidatedKeys = [
   QUERY_KEYS.insights,
   QUERY_KEYS.account,
 ];
+
+const getDetailKey = payoutId => [...QUERY_KEYS.payouts, 'detail', payoutId];
 
 /** @param {'owed' | 'paid'} status */
 export function usePayouts(status) {
@@ -35,8 +38,9 @@ export function usePayouts(status) {
 
 export function usePayout(payoutId) {
   return useQuery({
-    queryKey: [...QUERY_KEYS.payouts, 'detail', payoutId],
+    queryKey: getDetailKey(payoutId),
     queryFn: () => getPayout(payoutId),
+    enabled: payoutId !== null,
   });
 }
 
@@ -55,14 +59,20 @@ export function useFinancialYears() {
 }
 
 export function useStartPayout() {
-  return useApiMutation({ mutationFn: startPayout, invalidatedKeys });
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: startPayout,
+    // A cached detail could otherwise report the previous attempt's failure as this one's.
+    onSuccess: payout =>
+      queryClient.setQueryData(getDetailKey(payout.id), payout),
+    invalidatedKeys,
+  });
 }
 
 export function useUpdatePayeeUpi(payoutId) {
   return useApiMutation({
     mutationFn: upiId => updatePayeeUpi(payoutId, upiId),
     invalidatedKeys,
-    successMessage: 'UPI ID saved',
   });
 }
 
@@ -101,12 +111,16 @@ export function useUndoManualPayment() {
 /** Hands the CSV of the financial year from April of `startYear` to the share sheet. */
 export function useExportPayouts() {
   const { share } = useAdapters();
+  const shareFile = useDeviceAction(file => share.shareFile(file), {
+    failureMessage: "We couldn't share the file. Try again.",
+  });
   return useApiMutation({
-    mutationFn: async startYear =>
-      share.shareFile({
+    mutationFn: getPayoutsCsv,
+    onSuccess: (text, startYear) =>
+      shareFile.mutate({
         fileName: `saakh-payouts-${startYear}-${startYear + 1}.csv`,
         mimeType: 'text/csv',
-        text: await getPayoutsCsv(startYear),
+        text,
       }),
   });
 }

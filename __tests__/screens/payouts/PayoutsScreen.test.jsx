@@ -1,5 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildPayout, FAILED_FIELDS, PAID_FIELDS } from '../../support/payouts';
+import {
+  buildPayout,
+  FAILED_FIELDS,
+  PAID_FIELDS,
+  setPayoutUpdate,
+} from '../../support/payouts';
 import { api, pressButton, renderScreen } from '../../support/renderScreen';
 
 const PAY_ROUTE = 'POST /payouts/{payout_id}/pay';
@@ -51,9 +56,7 @@ test('lists paid payouts under Paid', async () => {
 
 test("ignores the second tap of a double tap that hits another payout's button", async () => {
   const payouts = [buildPayout(), buildPayout({ payeeName: 'Vikram Rao' })];
-  api.setResponse(PAY_ROUTE, {
-    body: { ...payouts[0], status: 'processing', attempts: [] },
-  });
+  setPayoutUpdate(PAY_ROUTE, payouts[0], { status: 'processing' });
   await renderPayouts({ '/payouts': payouts });
   const payButtons = await screen.findAllByRole('button', { name: /^Pay ₹/ });
 

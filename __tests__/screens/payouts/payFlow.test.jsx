@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   FAILED_FIELDS,
+  PAID_FIELDS,
   renderPayoutDetail,
   setPayoutUpdate,
 } from '../../support/payouts';
@@ -27,6 +28,21 @@ test('pays with one tap', async () => {
   ).toBeOnTheScreen();
 });
 
+test.each([
+  ['Paid ₹500 to Farhan', PAID_FIELDS],
+  ["₹500 didn't reach Farhan", FAILED_FIELDS],
+])('shows "%s" once the payout settles', async (expected, fields) => {
+  const { payout } = await renderPayoutDetail();
+  api.setResponse(PAY_ROUTE, () => {
+    api.tables[`/payouts/${payout.id}`] = { ...payout, ...fields };
+    return { body: { ...payout, status: 'processing' } };
+  });
+
+  await pressButton(PAY_LABEL);
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 test('names the failed attempt in a retry', async () => {
   await pressPay(FAILED_FIELDS, 'Retry ₹500 to Farhan Shaikh');
 
@@ -46,12 +62,14 @@ test('disables Pay while offline', async () => {
 });
 
 test.each([
-  ['the referral has a warning', { hasWarning: true }],
-  ['the UPI ID has changed', { previousUpi: 'farhan@ybl' }],
-])('asks before paying when %s', async (condition, fields) => {
+  [{ isDuplicate: true }, /Sana Nair had already been referred/],
+  [{ isSelfReferred: true }, /Farhan's own phone number/],
+  [{ isForwarded: true }, /may have been forwarded/],
+  [{ previousUpi: 'farhan@ybl' }, /changed from farhan@ybl/],
+])('warns instead of paying a payout with %j', async (fields, expected) => {
   await pressPay(fields);
 
-  expect(await screen.findByText('Check before you pay')).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
   expect(api.getRequests(PAY_ROUTE)).toEqual([]);
 });
 

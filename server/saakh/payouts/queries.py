@@ -3,24 +3,34 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select
 
 from saakh.errors import NotFoundError
-from saakh.models.payout import IS_OWED, Payout, PayoutAttempt, PayoutStatus
+from saakh.models.payout import IS_OWED, Payout, PayoutAttempt
 from saakh.models.referral import Referral
 from saakh.pagination import KeysetQuery, Page, PageParams
-from saakh.payouts.financial_years import IS_PAID_IN_YEAR, get_financial_year, get_year_bounds
+from saakh.payouts.financial_years import (
+    IS_PAID,
+    IS_PAID_IN_YEAR,
+    get_financial_year,
+    get_year_bounds,
+)
 from saakh.payouts.schemas import (
     PayoutDetailOutput,
     PayoutFilter,
     PayoutOutput,
     PayoutSummaryOutput,
 )
-from saakh.referrals.listing import HAS_WARNING
 from saakh.runtime import AnyRow, Reader
 
 BELONGS_TO_REP = Payout.rep_id == bindparam("rep_id")
 TOTAL_AMOUNT = func.coalesce(func.sum(Payout.amount), 0)
 
 SELECT_PAYOUTS = (
-    select(Payout, Referral.lead_name, HAS_WARNING.label("has_warning"))
+    select(
+        Payout,
+        Referral.lead_name,
+        Referral.is_duplicate,
+        Referral.is_self_referred,
+        Referral.is_forwarded,
+    )
     .join(Referral)
     .where(BELONGS_TO_REP)
 )
@@ -42,12 +52,7 @@ SELECT_SUMMARY = select(
 
 LIST_QUERIES = {
     "owed": KeysetQuery(PayoutOutput, SELECT_PAYOUTS.where(IS_OWED), Payout.created_at, Payout.id),
-    "paid": KeysetQuery(
-        PayoutOutput,
-        SELECT_PAYOUTS.where(Payout.status == PayoutStatus.PAID),
-        Payout.paid_at,
-        Payout.id,
-    ),
+    "paid": KeysetQuery(PayoutOutput, SELECT_PAYOUTS.where(IS_PAID), Payout.paid_at, Payout.id),
 }
 
 

@@ -33,7 +33,7 @@ class ManualPaymentInput(Schema):
 
 
 class PayoutOutput(Schema):
-    """The app confirms Pay if `has_warning` (of the referral) or `previous_upi` is set."""
+    """`lead_name` and the three warning flags after it are the referral's."""
 
     id: UUID
     referral_id: UUID
@@ -52,7 +52,9 @@ class PayoutOutput(Schema):
     paid_at: datetime | None
     created_at: datetime
     lead_name: str
-    has_warning: bool
+    is_duplicate: bool
+    is_self_referred: bool
+    is_forwarded: bool
 
 
 class PayoutAttemptOutput(Schema):

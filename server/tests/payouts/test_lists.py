@@ -49,7 +49,7 @@ async def test_payout_reports_its_referrals_warning(client, factory, rep):
 
     [payout] = (await client.get("/payouts")).json()["items"]
 
-    assert payout["hasWarning"] is True
+    assert payout["isForwarded"] is True
 
 
 async def test_summary_totals_only_the_reps_payouts(client, payouts_of_each_status):

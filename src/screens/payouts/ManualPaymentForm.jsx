@@ -9,8 +9,8 @@ import TextButton from '../../components/common/TextButton';
 import { INPUT_TYPES } from '../../components/forms/inputTypes';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useApiForm } from '../../hooks/useApiForm';
+import { useDeviceAction } from '../../hooks/useDeviceAction';
 import { useRecordManualPayment } from '../../hooks/usePayouts';
-import { useToast } from '../../hooks/useToast';
 import { COLORS } from '../../theme';
 import { formatRupees } from '../../utils/currency';
 
@@ -21,12 +21,10 @@ const METHODS = [
 
 function CopyRow({ label, value, copiedText = value }) {
   const { clipboard } = useAdapters();
-  const showToast = useToast();
-
-  async function copyValue() {
-    await clipboard.copyText(copiedText);
-    showToast(`${label} copied`);
-  }
+  const copyValue = useDeviceAction(() => clipboard.copyText(copiedText), {
+    successMessage: `${label} copied`,
+    failureMessage: "We couldn't copy that. Try again.",
+  });
 
   return (
     <ListRow
@@ -36,7 +34,7 @@ function CopyRow({ label, value, copiedText = value }) {
         <TextButton
           label="Copy"
           accessibilityLabel={`Copy ${label}`}
-          onPress={copyValue}
+          onPress={copyValue.mutate}
         />
       }
     />

@@ -15,8 +15,16 @@ function describeSummary({ owedCount, financialYearPaidAmount }) {
     : paidText;
 }
 
-/** Keeps its size while `summary` loads, so that no Pay button moves under the rep's finger. */
-export default function OwedPanel({ summary }) {
+/** Takes its space while loading, so that no Pay button moves under the rep's finger. */
+export default function OwedPanel({
+  summaryQuery: { data: summary, isLoading },
+}) {
+  const hasTotals =
+    summary?.owedAmount > 0 || summary?.financialYearPaidAmount > 0;
+  if (!hasTotals && !isLoading) {
+    return null;
+  }
+
   return (
     <GradientPanel accessible style={styles.panel}>
       <AppText {...TEXT_PROPS}>You owe</AppText>

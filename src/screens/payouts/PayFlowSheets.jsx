@@ -1,5 +1,7 @@
 import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
+import DetailRow from '../../components/common/DetailRow';
 import Sheet from '../../components/common/Sheet';
 import { formatRupees } from '../../utils/currency';
 import ManualPaymentForm from './ManualPaymentForm';
@@ -41,7 +43,7 @@ export default function PayFlowSheets({ payFlow }) {
       <ConfirmSheet
         isOpen={name === 'confirm'}
         title="Check before you pay"
-        message={`${amount} will go to ${payout.payeeName} at ${payout.payeeUpi}. You can't take it back.`}
+        message="You can't take a payment back once it's sent."
         confirmLabel={`Yes, pay ${amount}`}
         cancelLabel="Not now"
         variant="primary"
@@ -49,6 +51,10 @@ export default function PayFlowSheets({ payFlow }) {
         onClose={closeStep}
       >
         <PayoutWarnings payout={payout} />
+        <Card>
+          <DetailRow label="To" value={payout.payeeName} />
+          <DetailRow label="UPI ID" value={payout.payeeUpi} />
+        </Card>
       </ConfirmSheet>
       <Sheet
         isOpen={name === 'account'}

@@ -10,6 +10,7 @@ import RowGroup from '../../components/common/RowGroup';
 import Sheet from '../../components/common/Sheet';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useCancelPayout, useUndoManualPayment } from '../../hooks/usePayouts';
+import { useToast } from '../../hooks/useToast';
 import { formatRupees } from '../../utils/currency';
 import ManualPaymentRow from './ManualPaymentRow';
 import PayeeUpiForm from './PayeeUpiForm';
@@ -30,6 +31,7 @@ export default function PayoutActions({ payout, onPayManually }) {
   const navigation = useNavigation();
   const cancelPayout = useCancelPayout();
   const undoPayment = useUndoManualPayment();
+  const showToast = useToast();
   const upiSheet = useDisclosure();
   const cancelSheet = useDisclosure();
   const undoSheet = useDisclosure();
@@ -40,6 +42,11 @@ export default function PayoutActions({ payout, onPayManually }) {
   const upiTitle = payout.payeeUpi ? 'Correct UPI ID' : 'Add UPI ID';
   const firstName = getPayeeFirstName(payout);
   const amount = formatRupees(payout.amount);
+
+  function handleUpiSaved() {
+    upiSheet.close();
+    showToast('UPI ID saved');
+  }
 
   const openReferral = () =>
     navigation.navigate(
@@ -87,7 +94,7 @@ export default function PayoutActions({ payout, onPayManually }) {
         <PayeeUpiForm
           payout={payout}
           submitLabel="Save UPI ID"
-          onSaved={upiSheet.close}
+          onSaved={handleUpiSaved}
         />
       </Sheet>
       <ConfirmSheet

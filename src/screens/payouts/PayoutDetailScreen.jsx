@@ -6,8 +6,8 @@ import QueryView from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
 import ScrollContent from '../../components/common/ScrollContent';
 import { useAdapters } from '../../context/AdaptersContext';
-import { useApiMutation } from '../../hooks/useApiMutation';
 import { usePayout, useRestorePayout } from '../../hooks/usePayouts';
+import ShareButton from '../share/ShareButton';
 import AttemptHistory from './AttemptHistory';
 import PayButton from './PayButton';
 import PayFlowSheets from './PayFlowSheets';
@@ -24,10 +24,8 @@ export default function PayoutDetailScreen({ route }) {
   const restorePayout = useRestorePayout();
   const receiptRef = useRef(null);
   const { share } = useAdapters();
-  const shareReceipt = useApiMutation({
-    mutationFn: () =>
-      share.shareView(receiptRef, { fileName: 'saakh-receipt.png' }),
-  });
+  const shareReceipt = () =>
+    share.shareView(receiptRef, { fileName: 'saakh-receipt.png' });
 
   function renderMainAction() {
     if (isPayable(payout)) {
@@ -35,11 +33,10 @@ export default function PayoutDetailScreen({ route }) {
     }
     if (payout.status === 'paid') {
       return (
-        <Button
+        <ShareButton
           label="Share receipt"
           icon={Share2}
-          isLoading={shareReceipt.isPending}
-          onPress={shareReceipt.mutate}
+          onShare={shareReceipt}
         />
       );
     }

@@ -58,7 +58,7 @@ export default function PayoutsScreen({ navigation }) {
       offlineMessage="You're offline. Reconnect to pay."
       toolbar={
         <>
-          <OwedPanel summary={summaryQuery.data} />
+          <OwedPanel summaryQuery={summaryQuery} />
           <SegmentedControl
             options={FILTERS}
             value={filter}

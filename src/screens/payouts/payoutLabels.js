@@ -31,3 +31,16 @@ export const describeFailure = ({ failureReason }) =>
 
 export const describePurpose = ({ kind, leadName }) =>
   kind === 'sale' ? `Sale to ${leadName}` : `Referral of ${leadName}`;
+
+/** Returns the reasons to confirm before paying `payout`. */
+export function listWarnings(payout) {
+  const { leadName, payeeUpi, previousUpi } = payout;
+  const firstName = getPayeeFirstName(payout);
+  return [
+    payout.isDuplicate && `${leadName} had already been referred to you.`,
+    payout.isSelfReferred && `The lead has ${firstName}'s own phone number.`,
+    payout.isForwarded &&
+      `Your link went to a different number from ${firstName}'s. It may have been forwarded.`,
+    payeeUpi && previousUpi && `The UPI ID has changed from ${previousUpi}.`,
+  ].filter(Boolean);
+}

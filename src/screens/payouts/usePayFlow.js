@@ -2,8 +2,8 @@ import { useCallback, useRef, useState } from 'react';
 import { useCapabilities } from '../../hooks/useCapabilities';
 import { useStartPayout } from '../../hooks/usePayouts';
 import { useToast } from '../../hooks/useToast';
-import { formatRupees } from '../../utils/currency';
-import { getPayeeFirstName } from './payoutLabels';
+import { listWarnings } from './payoutLabels';
+import { usePaymentToasts } from './usePaymentToasts';
 
 const DOUBLE_TAP_INTERVAL_MS = 700;
 const STEPS_BY_ERROR_CODE = {
@@ -18,6 +18,7 @@ const STEPS_BY_ERROR_CODE = {
 export function usePayFlow() {
   const { hasPayouts } = useCapabilities();
   const startPayout = useStartPayout();
+  const watchPayout = usePaymentToasts();
   const showToast = useToast();
   const [step, setStep] = useState(null);
   const lastPressRef = useRef({ payoutId: null, time: 0 });
@@ -43,7 +44,7 @@ export function usePayFlow() {
       openStep('manual', payout);
     } else if (!payout.payeeUpi) {
       openStep('upiId', payout);
-    } else if (payout.hasWarning || payout.previousUpi) {
+    } else if (listWarnings(payout).length > 0) {
       openStep('confirm', payout);
     } else {
       sendPayment(payout);
@@ -53,13 +54,8 @@ export function usePayFlow() {
   async function sendPayment(payout) {
     closeStep();
     try {
-      const { status } = await startPayout.mutateAsync(payout);
-      if (status === 'processing') {
-        showToast(
-          `Sending ${formatRupees(payout.amount)} to ${getPayeeFirstName(payout)}`,
-          { tone: 'info' },
-        );
-      }
+      await startPayout.mutateAsync(payout);
+      watchPayout(payout.id);
     } catch (error) {
       if (error.code in STEPS_BY_ERROR_CODE) {
         openStep(STEPS_BY_ERROR_CODE[error.code], payout);
