@@ -1,6 +1,7 @@
 """The event socket. The client's first message is `{token}`, which keeps it out of URLs."""
 
 import asyncio
+from contextlib import suppress
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
@@ -35,7 +36,8 @@ async def open_event_socket(websocket: WebSocket, runtime: RuntimeDep) -> None:
     except* WebSocketDisconnect:
         close_code = None
     if close_code:
-        await websocket.close(close_code)
+        with suppress(WebSocketDisconnect):
+            await websocket.close(close_code)
 
 
 async def receive_text(websocket: WebSocket) -> str:
