@@ -12,3 +12,9 @@ export function usePagedQuery({ fetchPage, ...options }) {
     ...options,
   });
 }
+
+export function loadNextPage(query) {
+  if (query.hasNextPage && !query.isFetching) {
+    query.fetchNextPage();
+  }
+}

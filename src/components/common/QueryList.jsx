@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { COLORS, SPACING } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { loadNextPage } from '../../hooks/usePagedQuery';
+import { SPACING } from '../../theme';
 import GroupedCell from './GroupedCell';
+import NextPageSpinner from './NextPageSpinner';
 import PullToRefresh from './PullToRefresh';
 import QueryView from './QueryView';
 
@@ -36,12 +38,6 @@ export default function QueryList({
     );
   }
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
-
   return (
     <QueryView query={query} skeleton={layout} emptyState={emptyState}>
       {items => (
@@ -49,19 +45,13 @@ export default function QueryList({
           data={items}
           keyExtractor={getItemId}
           renderItem={renderCell}
-          onEndReached={loadNextPage}
+          onEndReached={() => loadNextPage(query)}
           refreshControl={<PullToRefresh onRefresh={onRefresh} />}
           ListHeaderComponent={
             header ? <View style={styles.header}>{header}</View> : null
           }
           ListFooterComponent={
-            query.isFetchingNextPage ? (
-              <ActivityIndicator
-                aria-label="Loading more"
-                color={COLORS.teal}
-                style={styles.spinner}
-              />
-            ) : null
+            query.isFetchingNextPage ? <NextPageSpinner /> : null
           }
           maintainVisibleContentPosition={SHOW_NEW_ROWS}
           keyboardDismissMode="on-drag"
@@ -82,5 +72,4 @@ const styles = StyleSheet.create({
   },
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
   cardCell: { paddingBottom: SPACING.md },
-  spinner: { padding: SPACING.lg },
 });

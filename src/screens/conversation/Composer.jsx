@@ -10,9 +10,9 @@ import { useSendMessage } from '../../hooks/useMessages';
 import { draftChanged, selectDraft } from '../../store/messageDraftsSlice';
 import { COLORS, RADII, SIZES, SPACING, TYPOGRAPHY } from '../../theme';
 import { getFirstName } from '../../utils/names';
+import { MAX_BODY_LENGTH } from '../../utils/placeholders';
 import { countCharacters, formatCount } from '../../utils/text';
 
-const MAX_BODY_LENGTH = 480;
 const REMAINING_HINT_THRESHOLD = 60;
 
 function getLengthMessage(remainingCount) {

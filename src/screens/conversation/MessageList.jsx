@@ -1,7 +1,9 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useEffect, useRef } from 'react';
-import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
+import NextPageSpinner from '../../components/common/NextPageSpinner';
+import { loadNextPage } from '../../hooks/usePagedQuery';
 import { COLORS, SPACING } from '../../theme';
 import { formatMessageDay } from '../../utils/messages';
 import MessageBubble from './MessageBubble';
@@ -22,12 +24,6 @@ export default function MessageList({ conversation, query }) {
   useEffect(() => {
     listRef.current.scrollToOffset({ offset: 0 });
   }, [newestOutgoingId]);
-
-  function loadOlderMessages() {
-    if (query.hasNextPage && !query.isFetching) {
-      query.fetchNextPage();
-    }
-  }
 
   function renderMessage({ item: message, index }) {
     const previousMessage = messages[index + 1];
@@ -58,15 +54,9 @@ export default function MessageList({ conversation, query }) {
       data={messages}
       renderItem={renderMessage}
       initialNumToRender={15}
-      onEndReached={loadOlderMessages}
+      onEndReached={() => loadNextPage(query)}
       ListFooterComponent={
-        query.isFetchingNextPage ? (
-          <ActivityIndicator
-            aria-label="Loading older messages"
-            color={COLORS.teal}
-            style={styles.spinner}
-          />
-        ) : null
+        query.isFetchingNextPage ? <NextPageSpinner /> : null
       }
       maintainVisibleContentPosition={KEEP_SCROLL_POSITION}
       keyboardDismissMode="on-drag"
@@ -79,5 +69,4 @@ export default function MessageList({ conversation, query }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
   day: { paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-  spinner: { padding: SPACING.lg },
 });

@@ -9,7 +9,7 @@ export default function SendRefusal({
   conversation: { sendRefusal, leadPhone },
   onCall,
 }) {
-  // Someone who has asked for no more texts should not be the subject of a prompt to call.
+  // A lead who opted out of texts is unlikely to welcome a call.
   const isCallSuggested = sendRefusal.code !== 'opted_out';
   return (
     <>
