@@ -9,6 +9,7 @@ from saakh.models.sms import OutboundSms, SmsFailureReason, SmsStatus
 
 OUT, IN = MessageDirection.OUT, MessageDirection.IN
 MESSAGE_INTERVAL = timedelta(minutes=14)
+UNREAD_AGE = timedelta(hours=1)
 
 
 class Text(NamedTuple):
@@ -62,10 +63,10 @@ def add_conversation(batch: SeedBatch, referral: SeedRow, texts: list[Text]) -> 
         lead_phone_hmac=compute_hmac(batch.settings, referral["lead_phone"]),
         conversation_number=batch.settings.sms_conversation_numbers[0],
     )
-    messages = [
-        add_message(batch, referral, text, referral["contacted_at"] + index * MESSAGE_INTERVAL)
-        for index, text in enumerate(texts)
-    ]
+    messages = []
+    for index, text in enumerate(texts):
+        start_time = batch.now - UNREAD_AGE if text.is_unread else referral["contacted_at"]
+        messages.append(add_message(batch, referral, text, start_time + index * MESSAGE_INTERVAL))
     batch.add_row(
         Conversation,
         referral_id=referral["id"],
