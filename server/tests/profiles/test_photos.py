@@ -5,6 +5,9 @@ from PIL import ExifTags, Image
 
 RED, BLUE, WHITE = (255, 0, 0), (0, 0, 255), (255, 255, 255)
 ROTATE_90_CLOCKWISE = 6
+# An EXIF entry starts with its tag, its type and its value count.
+RATIONAL_LATITUDE_TAG = bytes.fromhex("0002 0005 00000003")
+TEXT_LATITUDE_TAG = bytes.fromhex("0002 0002 00000003")
 HEIC_HEADER = b"\x00\x00\x00\x18ftypheic\x00\x00\x00\x00mif1heic"
 
 
@@ -50,6 +53,15 @@ async def test_sideways_photo_is_turned_upright(client):
     assert photo.getpixel((photo.width - 1, 0)) == pytest.approx(RED, abs=5)
 
 
+async def test_photo_with_a_malformed_exif_tag_is_still_turned_upright(client):
+    content = build_camera_jpeg().replace(RATIONAL_LATITUDE_TAG, TEXT_LATITUDE_TAG)
+    assert TEXT_LATITUDE_TAG in content
+
+    photo = await upload_and_download(client, content)
+
+    assert photo.getpixel((photo.width - 1, 0)) == pytest.approx(RED, abs=5)
+
+
 async def test_photo_keeps_no_metadata(client):
     photo = await upload_and_download(client, build_camera_jpeg())
 
@@ -69,6 +81,14 @@ async def test_transparent_pixels_become_white(client):
     photo = await upload_and_download(client, encode_image(Image.new("RGBA", (64, 64)), "PNG"))
 
     assert photo.getpixel((0, 0)) == WHITE
+
+
+async def test_16_bit_gray_keeps_its_brightness(client):
+    content = encode_image(Image.new("I;16", (64, 64), 0x8000), "PNG")
+
+    photo = await upload_and_download(client, content)
+
+    assert photo.getpixel((0, 0)) == (128, 128, 128)
 
 
 @pytest.mark.parametrize(
