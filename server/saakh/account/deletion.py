@@ -44,9 +44,8 @@ async def get_deletion_summary(reader: Reader, rep_id: UUID) -> DeletionSummaryO
 
 
 async def delete_account(transaction: Transaction, rep_id: UUID) -> None:
+    # Every payout transition takes this lock, so none starts between the check and the deletion.
     rep = await lock_rep(transaction, rep_id)
-    # FOR UPDATE keeps every payout's status fixed between the check and the deletion.
-    await transaction.execute(select(Payout.id).where(Payout.rep_id == rep_id).with_for_update())
     if (await get_deletion_summary(transaction, rep_id)).has_processing_payout:
         raise ProcessingPayoutError
 

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 from sqlalchemy import select
 
@@ -42,6 +44,17 @@ async def test_deletion_is_refused_while_a_payout_is_processing(client, create_p
 
     assert response.json()["code"] == "payout_processing"
     assert (await get_summary(client))["hasProcessingPayout"]
+
+
+async def test_only_one_of_a_concurrent_payment_and_deletion_succeeds(client, create_payout):
+    await client.put("/payout-account", json={"upiId": "priya@okaxis"})
+    payout = await create_payout(PayoutStatus.DUE)
+
+    payment, deletion = await asyncio.gather(
+        client.post(f"/payouts/{payout.id}/pay"), client.delete("/account")
+    )
+
+    assert payment.is_success != deletion.is_success
 
 
 async def test_deletion_revokes_the_sessions_of_other_phones(client, create_client, rep):
