@@ -9,7 +9,7 @@ from pydantic import AfterValidator
 
 from saakh.validation.text import build_text_validator, normalize_identifier
 
-MAX_LINK_LENGTH = 500
+MAX_LINK_LENGTH = 2000
 URL_SCHEME = re.compile(r"[a-z][a-z0-9+-]*:", re.IGNORECASE)
 INSTAGRAM_HANDLE = re.compile(r"@?([a-z0-9._]{1,30})", re.IGNORECASE)
 FACEBOOK_ID_PATH = "/profile.php"
