@@ -32,3 +32,11 @@ test('shows how many payouts are due', async () => {
 
   expect(await screen.findByText('3 due')).toBeOnTheScreen();
 });
+
+test('shows the status of the company link', async () => {
+  const link = buildRecord('CompanyLinkOutput', { status: 'connected' });
+
+  await renderScreen('Me', { tables: { '/company-link': link } });
+
+  expect(await screen.findByText('Connected')).toBeOnTheScreen();
+});

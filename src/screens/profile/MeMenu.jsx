@@ -14,8 +14,10 @@ import Badge from '../../components/common/Badge';
 import IconTile from '../../components/common/IconTile';
 import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
+import { useCompanyLink } from '../../hooks/useCompany';
 import { useHomeSummary } from '../../hooks/useHome';
 import { SPACING } from '../../theme';
+import { LINK_BADGES } from '../company/linkBadges';
 
 function MenuRow({ route, title = route, icon, tint, badge }) {
   const navigation = useNavigation();
@@ -33,6 +35,7 @@ function MenuRow({ route, title = route, icon, tint, badge }) {
 
 export default function MeMenu() {
   const dueCount = useHomeSummary().data?.duePayoutCount;
+  const companyStatus = useCompanyLink().data?.status;
 
   return (
     <View style={styles.menu}>
@@ -57,7 +60,11 @@ export default function MeMenu() {
       <RowGroup>
         <MenuRow route="Contacts" icon={BookUser} />
         <MenuRow route="Templates" icon={FileText} />
-        <MenuRow route="Company" icon={Briefcase} />
+        <MenuRow
+          route="Company"
+          icon={Briefcase}
+          badge={LINK_BADGES[companyStatus]}
+        />
         <MenuRow route="Settings" icon={Settings} tint="gray" />
       </RowGroup>
     </View>
