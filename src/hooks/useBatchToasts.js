@@ -62,7 +62,7 @@ export function useBatchToasts() {
       if (status === 'accepted') {
         reportResults(batch);
       } else if (status === 'refused') {
-        showToast("A request couldn't be sent. Tap to fix it.", {
+        showToast("A request couldn't be sent", {
           tone: 'error',
           route: REQUESTS_ROUTE,
         });

@@ -3,7 +3,7 @@ import { normalizeTypedText } from './text';
 
 const DEFAULT_REGION = 'IN';
 const SEPARATORS = /[\s().-]/g;
-const INDIAN_MOBILE_FORM = /^(?:\+91|91|0)?([6-9]\d{9})$/;
+const INDIAN_NUMBER_FORM = /^(?:\+91|91|0)?([1-9]\d{9})$/;
 const SMS_NUMBER_TYPES = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 // The 1600 series is for banks' service calls, although libphonenumber types it as mobile.
 const SERVICE_SERIES_PREFIX = '+911600';
@@ -11,7 +11,7 @@ const SERVICE_SERIES_PREFIX = '+911600';
 /** Returns `text` in E.164, or null unless it has the form of exactly one number. */
 export function normalizePhone(text) {
   // Most of an address book has this form, and the full parser is too slow for 5,000 contacts.
-  const match = INDIAN_MOBILE_FORM.exec(text.replace(SEPARATORS, ''));
+  const match = INDIAN_NUMBER_FORM.exec(text.replace(SEPARATORS, ''));
   if (match) {
     return `+91${match[1]}`;
   }

@@ -128,3 +128,17 @@ test.each([
     expect(await screen.findByLabelText('Remove Meera Iyer')).toBeOnTheScreen();
   },
 );
+
+test('selects every match of a search with one tap', async () => {
+  const customers = Array.from({ length: 6 }, (_, index) => ({
+    name: `Customer ${index}`,
+    phoneNumbers: [`987650000${index}`],
+  }));
+  await renderCompose({ phoneContacts: [ANITA, ...customers] });
+  await userEvent.press(await findRow(/Customer 0/));
+  await fillField('Search name or number', 'cust');
+
+  await pressButton('Select all 6');
+
+  expect(screen.getByText('Send to 6 people')).toBeOnTheScreen();
+});

@@ -13,7 +13,7 @@ import MessagePreviewSheet from './MessagePreviewSheet';
 
 const SAMPLE_RECIPIENTS = [{ name: 'Anita' }];
 // As long as a real token, which exists only once the request is sent.
-const SAMPLE_FORM_PATH = `/form?token=${'x'.repeat(22)}`;
+const SAMPLE_FORM_PATH = '/form?token=TheirOwnCodeGoesInHere';
 const PROFILE_PATH = /\/reps\/[^/]+$/;
 
 function describeSegmentCounts(texts) {

@@ -44,7 +44,7 @@ export default function ComposeFooter({ draft, isSending, onSend }) {
       <View style={styles.selection}>
         <SelectedRecipients
           recipients={draft.recipients}
-          onRemove={draft.toggleRecipient}
+          onRemove={draft.removeRecipient}
         />
         {canShare &&
           otherActions.map(({ channel, label }) => (

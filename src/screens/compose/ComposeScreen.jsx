@@ -54,9 +54,7 @@ export default function ComposeScreen({ route }) {
   }
 
   function submitDraft(deliveryChannel) {
-    if (draft.bodyError) {
-      showWholeDraft();
-    }
+    showWholeDraft();
     sendDraft(deliveryChannel);
   }
 
@@ -108,12 +106,7 @@ export default function ComposeScreen({ route }) {
             onChange={draft.setType}
           />
         )}
-        <RecipientPicker
-          type={draft.type}
-          recipients={draft.recipients}
-          onToggle={draft.toggleRecipient}
-          onSearchFocus={expandPicker}
-        />
+        <RecipientPicker draft={draft} onSearchFocus={expandPicker} />
         {!isPickerExpanded && (
           <>
             <MessageSection key={draft.type} draft={draft} />

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Divider from '../../components/common/Divider';
 import LoadingState from '../../components/common/LoadingState';
@@ -9,31 +9,58 @@ import { SPACING } from '../../theme';
 import { filterContacts } from '../../utils/contactSearch';
 import PickerMessage from './PickerMessage';
 import RecipientRow from './RecipientRow';
+import SelectAllButton from './SelectAllButton';
 
 // Two and a half rows, so that the list visibly scrolls.
 const MIN_LIST_HEIGHT = 160;
+// A keystroke can replace every mounted row, so few are mounted outside the viewport.
+const DRAW_DISTANCE = 80;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getPhone = contact => contact.phone;
 
+function NoResults() {
+  return (
+    <PickerMessage
+      icon={SearchX}
+      tint="gray"
+      title="No results"
+      message="Try another name or number, or tap Add."
+    />
+  );
+}
+
 /** The `contacts` that match `searchText`. They are undefined while they load. */
 export default function RecipientList({
   contacts,
-  type,
-  recipients,
+  draft,
   searchText,
   notice,
   emptyMessage,
-  onToggle,
 }) {
   const listRef = useRef(null);
-  const cooldownEnds = useCooldownEnds(type).data;
+  const cooldownEnds = useCooldownEnds(draft.type).data;
   const matches = useMemo(
-    () => contacts && filterContacts(contacts, searchText),
+    () =>
+      contacts && searchText ? filterContacts(contacts, searchText) : contacts,
     [contacts, searchText],
   );
-  const selectedPhones = new Set(recipients.map(getPhone));
-  const header = notice ? <View style={styles.notice}>{notice}</View> : null;
+  const framedNotice = notice ? (
+    <View style={styles.notice}>{notice}</View>
+  ) : null;
+
+  const renderRow = useCallback(
+    ({ item }) => (
+      <RecipientRow
+        contact={item}
+        cooldownEndsAt={cooldownEnds?.get(item.phone)}
+        isSelected={draft.recipients.some(({ phone }) => phone === item.phone)}
+        onAdd={draft.addRecipients}
+        onRemove={draft.removeRecipient}
+      />
+    ),
+    [cooldownEnds, draft],
+  );
 
   useEffect(() => {
     listRef.current?.scrollToTop();
@@ -42,7 +69,7 @@ export default function RecipientList({
   if (contacts?.length === 0) {
     return (
       <>
-        {header}
+        {framedNotice}
         {emptyMessage}
       </>
     );
@@ -56,24 +83,20 @@ export default function RecipientList({
             ref={listRef}
             data={matches}
             keyExtractor={getPhone}
-            renderItem={({ item }) => (
-              <RecipientRow
-                contact={item}
-                cooldownEndsAt={cooldownEnds?.get(item.phone)}
-                isSelected={selectedPhones.has(item.phone)}
-                onToggle={onToggle}
-              />
-            )}
+            renderItem={renderRow}
+            drawDistance={DRAW_DISTANCE}
             ItemSeparatorComponent={Divider}
-            ListHeaderComponent={searchText ? null : header}
-            ListEmptyComponent={
-              <PickerMessage
-                icon={SearchX}
-                tint="gray"
-                title="No results"
-                message="Try another name or number, or tap Add."
-              />
+            ListHeaderComponent={
+              searchText ? (
+                <SelectAllButton
+                  contacts={matches}
+                  onSelect={draft.addRecipients}
+                />
+              ) : (
+                framedNotice
+              )
             }
+            ListEmptyComponent={NoResults}
             maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             nestedScrollEnabled
             keyboardDismissMode="on-drag"

@@ -11,23 +11,16 @@ import ContactSourceTabs from './ContactSourceTabs';
 import PhoneContactsTab from './PhoneContactsTab';
 import SavedContactsTab from './SavedContactsTab';
 
-export default function RecipientPicker({
-  type,
-  recipients,
-  onToggle,
-  onSearchFocus,
-}) {
+export default function RecipientPicker({ draft, onSearchFocus }) {
   const phoneContacts = usePhoneContacts();
   const [chosenSource, setChosenSource] = useState(null);
   const [searchText, setSearchText] = useState('');
   const addSheet = useDisclosure();
   const source = chosenSource ?? (phoneContacts.isRefused ? 'saved' : 'phone');
-  const listProps = { type, recipients, searchText, onToggle };
+  const listProps = { draft, searchText };
 
   function selectNewContact(contact) {
-    if (!recipients.some(({ phone }) => phone === contact.phone)) {
-      onToggle(contact);
-    }
+    draft.addRecipients([contact]);
     setChosenSource('saved');
     setSearchText('');
     addSheet.close();

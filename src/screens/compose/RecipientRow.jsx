@@ -8,7 +8,13 @@ import { getDisplayName } from '../../utils/recipients';
 import { describeReason } from '../../utils/requests';
 
 /** A contact that cannot be asked is labelled but stays selectable: the server decides. */
-function RecipientRow({ contact, cooldownEndsAt, isSelected, onToggle }) {
+function RecipientRow({
+  contact,
+  cooldownEndsAt,
+  isSelected,
+  onAdd,
+  onRemove,
+}) {
   const { name, phone } = contact;
   const reason =
     cooldownEndsAt && isFuture(cooldownEndsAt)
@@ -28,7 +34,7 @@ function RecipientRow({ contact, cooldownEndsAt, isSelected, onToggle }) {
         (name && formatPhone(phone))
       }
       trailing={<SelectionMark isSelected={isSelected} />}
-      onPress={() => onToggle(contact)}
+      onPress={() => (isSelected ? onRemove(contact) : onAdd([contact]))}
     />
   );
 }

@@ -52,21 +52,25 @@ export function useComposeDraft(params = {}) {
     editedBodies[type] === undefined && templatesQuery.isLoading;
   const offer = editedOffer ?? settingsQuery.data;
 
-  function toggleRecipient({ name, phone }) {
-    const otherRecipients = recipients.filter(
-      recipient => recipient.phone !== phone,
-    );
-    if (otherRecipients.length < recipients.length) {
-      setRecipients(otherRecipients);
-    } else if (!hasSms) {
-      setRecipients([{ name, phone }]);
-    } else if (recipients.length < MAX_RECIPIENT_COUNT) {
-      setRecipients([...recipients, { name, phone }]);
-    } else {
+  function addRecipients(contacts) {
+    const additions = contacts
+      .filter(
+        contact => !recipients.some(({ phone }) => phone === contact.phone),
+      )
+      .map(({ name, phone }) => ({ name, phone }));
+    const selection = [...recipients, ...additions];
+    if (selection.length > MAX_RECIPIENT_COUNT) {
       showToast(`You can ask up to ${MAX_RECIPIENT_COUNT} people at a time.`, {
         tone: 'info',
       });
+    } else {
+      // Without SMS the rep passes on one link, so a new choice replaces the previous one.
+      setRecipients(hasSms ? selection : selection.slice(-1));
     }
+  }
+
+  function removeRecipient(contact) {
+    setRecipients(recipients.filter(({ phone }) => phone !== contact.phone));
   }
 
   /** @returns {import('../../api/schema').BatchInput} */
@@ -98,7 +102,8 @@ export function useComposeDraft(params = {}) {
     setType,
     setBody: text => setEditedBodies(bodies => ({ ...bodies, [type]: text })),
     setOffer,
-    toggleRecipient,
+    addRecipients,
+    removeRecipient,
     buildBatch,
   };
 }

@@ -13,7 +13,9 @@ import OutboxSection from './OutboxSection';
 import RequestRow from './RequestRow';
 
 function describeRequest(request) {
-  const summary = `${REQUEST_TYPE_LABELS[request.type]} · ${formatDate(request.createdAt)}`;
+  // A no-break space keeps the date on one line of a narrow phone.
+  const date = formatDate(request.createdAt).replace(' ', '\u00a0');
+  const summary = `${REQUEST_TYPE_LABELS[request.type]} · ${date}`;
   return request.canRemind
     ? `${summary}\nYou can send a reminder`
     : (describeReason(request) ?? summary);
