@@ -48,6 +48,15 @@ test('a queued batch is sent once after the app restarts', async ({
   expect(await listSms(anita.phone)).toHaveLength(1);
 });
 
+test('a double tap on Send makes one request', async ({ page }) => {
+  await getButton(page, 'Send to 1 person').dblclick({
+    position: { x: 20, y: 20 },
+  });
+
+  await expect(getButton(page, '1 sent')).toBeVisible();
+  expect(await listSms(anita.phone)).toHaveLength(1);
+});
+
 test('a batch whose response is lost is sent once', async ({ page }) => {
   async function dropResponse(route) {
     await route.fetch();

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   api,
   buildRecord,
@@ -61,7 +62,14 @@ async function editMessage(text) {
   await fillField('Message', text);
 }
 
-beforeEach(() => setBatchResult({ status: 'sent' }));
+function setKeyboardVisibility(isVisible) {
+  useKeyboardState.mockImplementation(selector => selector({ isVisible }));
+}
+
+beforeEach(() => {
+  setBatchResult({ status: 'sent' });
+  setKeyboardVisibility(false);
+});
 
 test('sends the latest template with one tap after choosing a recipient', async () => {
   await renderWithRecipient('endorsement');
@@ -70,6 +78,36 @@ test('sends the latest template with one tap after choosing a recipient', async 
     body: 'Hi {first_name}: {link}',
     recipients: [ANITA],
   });
+});
+
+test('moves Send from the footer to the header while the keyboard is open', async () => {
+  setKeyboardVisibility(true);
+
+  await renderWithRecipient('endorsement');
+
+  expect(screen.getByRole('button', { name: /^Send/ })).toHaveTextContent(
+    'Send (1)',
+  );
+});
+
+test('returns from the expanded picker to the draft on Back', async () => {
+  await renderWithRecipient('endorsement');
+  await pressButton('Expand contact list');
+
+  await pressButton('Back');
+
+  expect(
+    await screen.findByRole('button', { name: /Edit message/ }),
+  ).toBeOnTheScreen();
+});
+
+test('asks before leaving with an edited message', async () => {
+  await renderWithRecipient('endorsement');
+  await editMessage('My words {link}');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('sends the template that the rep chooses', async () => {

@@ -1,6 +1,7 @@
+import { usePreventRemove } from '@react-navigation/native';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { useEffect } from 'react';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Button from '../../components/common/Button';
 import IconButton from '../../components/common/IconButton';
@@ -11,7 +12,6 @@ import SegmentedControl from '../../components/common/SegmentedControl';
 import TextButton from '../../components/common/TextButton';
 import UnsavedChangesGuard from '../../components/common/UnsavedChangesGuard';
 import { useCapabilities } from '../../hooks/useCapabilities';
-import { useDisclosure } from '../../hooks/useDisclosure';
 import { SPACING } from '../../theme';
 import {
   REQUEST_TYPE_LABELS,
@@ -28,29 +28,17 @@ export default function ComposeScreen({ route }) {
   const { hasSms } = useCapabilities();
   const draft = useComposeDraft(route.params);
   const { sendDraft, isSending, isSent } = useSendDraft(draft);
-  const {
-    isOpen: isPickerExpanded,
-    open: expandPicker,
-    close: collapsePicker,
-  } = useDisclosure();
+  const [isPickerExpanded, setIsPickerExpanded] = useState(false);
   const isKeyboardOpen = useKeyboardState(state => state.isVisible);
 
-  useEffect(() => {
-    if (isPickerExpanded) {
-      const subscription = BackHandler.addEventListener(
-        'hardwareBackPress',
-        () => {
-          collapsePicker();
-          return true;
-        },
-      );
-      return () => subscription.remove();
-    }
-  }, [collapsePicker, isPickerExpanded]);
+  // While the picker fills the screen, Back returns to the rest of the draft.
+  usePreventRemove(isPickerExpanded && !isSent, showWholeDraft);
+
+  const expandPicker = () => setIsPickerExpanded(true);
 
   function showWholeDraft() {
     Keyboard.dismiss();
-    collapsePicker();
+    setIsPickerExpanded(false);
   }
 
   function submitDraft(deliveryChannel) {
@@ -120,7 +108,9 @@ export default function ComposeScreen({ route }) {
         )}
       </ScrollContent>
       <UnsavedChangesGuard
-        hasUnsavedChanges={draft.hasUnsavedChanges && !isSent}
+        hasUnsavedChanges={
+          draft.hasUnsavedChanges && !isSent && !isPickerExpanded
+        }
       />
     </Screen>
   );

@@ -61,12 +61,13 @@ export function useSendDraft(draft) {
     if (batch.deliveryChannel === 'qr_code') {
       return StackActions.replace('RequestQrCode', params);
     }
-    if (await share.shareText(request.body)) {
+    if (await share.shareText(request.body).catch(() => false)) {
       showToast(`Shared with ${getShortName(recipient)}`, {
         route: { name: 'RequestDetail', params },
       });
       return RETURN_HOME;
     }
+    // The request exists although nothing was shared, and its screen offers the link again.
     return StackActions.replace('RequestDetail', params);
   }
 

@@ -1,12 +1,12 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import Button from '../../components/common/Button';
 import { useAdapters } from '../../context/AdaptersContext';
-import { useApiMutation } from '../../hooks/useApiMutation';
+import { useDeviceAction } from '../../hooks/useDeviceAction';
 
 export default function ShareRequestButton({ request, variant }) {
   const { share } = useAdapters();
-  const shareRequest = useApiMutation({
-    mutationFn: () => share.shareText(request.body),
+  const shareRequest = useDeviceAction(() => share.shareText(request.body), {
+    failureMessage: "We couldn't open sharing. Try again.",
   });
   return (
     <Button
