@@ -1,4 +1,5 @@
 import asyncio
+import ssl
 from typing import Protocol
 from uuid import UUID
 
@@ -30,6 +31,9 @@ def create_celery(settings: Settings) -> Celery:
         worker_enable_remote_control=False,
         worker_prefetch_multiplier=1,
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Unlike the Redis client, Celery accepts any certificate by default.
+        celery.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     return celery
 
 

@@ -1,3 +1,4 @@
+import ssl
 import subprocess
 import sys
 
@@ -5,6 +6,7 @@ import pytest
 
 from saakh.providers.kannel import KannelSettings
 from saakh.providers.smtp import SmtpSettings
+from saakh.providers.task_queue import create_celery
 from saakh.settings import Settings, SettingsError, load_settings
 
 VALID_ENVIRONMENT = {
@@ -59,6 +61,14 @@ def test_error_names_the_variable_and_not_its_value(monkeypatch, settings_class,
         load_settings(settings_class)
 
     assert value not in str(error.value)
+
+
+def test_broker_verifies_the_certificate_of_a_tls_redis_url(monkeypatch):
+    monkeypatch.setenv("REDIS_URL", "rediss://127.0.0.1")
+
+    connection = create_celery(load_settings(Settings)).connection_for_write()
+
+    assert connection.ssl == {"ssl_cert_reqs": ssl.CERT_REQUIRED}
 
 
 @pytest.mark.parametrize(
