@@ -10,9 +10,9 @@ from string import Template
 from typing import NamedTuple
 from urllib.parse import quote, unquote_to_bytes
 
+from dev.polling import wait_until
 from dev.processes import LOOPBACK_HOST, find_free_port
 from saakh.providers.kannel import KannelSettings
-from tests.live_server import wait_until
 
 BEARERBOX_PATH = Path("/usr/sbin/bearerbox")
 SMSBOX_PATH = Path("/usr/sbin/smsbox")

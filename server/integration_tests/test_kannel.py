@@ -6,26 +6,13 @@ import pytest
 from pydantic import SecretStr
 
 from dev.factory import LEAD_PHONE
-from dev.processes import LOOPBACK_HOST, find_free_port
-from integration_tests.kannel_gateway import KannelGateway
+from dev.polling import wait_until
 from saakh.providers.kannel import GSM_7_CHARACTERS, KannelSmsProvider
 from saakh.providers.sms import SmsRejectedError
-from tests.live_server import serve_app, wait_until
+from tests.live_server import serve_app
 from tests.messages.helpers import FIRST_NUMBER, list_messages, list_replies, send_message
 
 LONG_HINDI_TEXT = ("ठीक है, ₹2,000 का इनाम उधर भेज दीजिए। " * 20)[:479] + "।"
-
-
-@pytest.fixture
-def api_port():
-    return find_free_port()
-
-
-@pytest.fixture
-async def gateway(tmp_path, api_port):
-    gateway = KannelGateway(tmp_path, f"http://{LOOPBACK_HOST}:{api_port}")
-    async with gateway.run_processes():
-        yield gateway
 
 
 @pytest.fixture

@@ -1,31 +1,12 @@
 from email import message_from_bytes, policy
 
 import pytest
-from aiosmtpd.controller import Controller
 
-from dev.processes import LOOPBACK_HOST, find_free_port
+from dev.processes import LOOPBACK_HOST
 from saakh.providers.email import EmailDeliveryError
 from saakh.providers.smtp import SmtpEmailProvider, SmtpSettings
 
 RECIPIENT = "priya@example.com"
-
-
-class RecordingHandler:
-    def __init__(self):
-        self.envelopes = []
-        self.response = "250 OK"
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802
-        self.envelopes.append(envelope)
-        return self.response
-
-
-@pytest.fixture
-def smtp_server():
-    controller = Controller(RecordingHandler(), hostname=LOOPBACK_HOST, port=find_free_port())
-    controller.start()
-    yield controller
-    controller.stop()
 
 
 def create_provider(port, security="none"):

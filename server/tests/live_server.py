@@ -9,17 +9,7 @@ from httpx import AsyncClient
 
 from dev.processes import LOOPBACK_HOST
 
-TIMEOUT_SECONDS = 60
-POLL_INTERVAL_SECONDS = 0.05
-
-
-async def wait_until(get_result):
-    """Await get_result() repeatedly, and return its first truthy result."""
-    async with asyncio.timeout(TIMEOUT_SECONDS):
-        while True:
-            if result := await get_result():
-                return result
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+TIMEOUT_SECONDS = 30
 
 
 @asynccontextmanager

@@ -8,7 +8,7 @@ from uuid import uuid4
 from websockets import connect
 
 from dev.factory import CUSTOMER_NAME, CUSTOMER_PHONE, LEAD_NAME, LEAD_PHONE, REP_NAME
-from tests.live_server import wait_until
+from dev.polling import wait_until
 from tests.messages.helpers import FIRST_NUMBER
 from tests.pages import ENDORSEMENT_FIELDS, REFERRAL_FIELDS
 

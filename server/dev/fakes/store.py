@@ -22,6 +22,9 @@ class FakeStore:
     async def list_records(self, name: str) -> list[dict[str, Any]]:
         return [json.loads(item) for item in await self.redis.lrange(self.build_key(name), 0, -1)]
 
+    async def count_records(self, name: str) -> int:
+        return await self.redis.llen(self.build_key(name))
+
     async def set_value(self, name: str, value: str) -> None:
         await self.redis.set(self.build_key(name), value)
 

@@ -8,10 +8,11 @@ from redis.asyncio import Redis
 from redis.asyncio.connection import parse_url
 from structlog.testing import capture_logs
 
+from dev.polling import wait_until
 from dev.processes import LOOPBACK_HOST
 from saakh.events.hub import MAX_QUEUED_EVENTS, STREAM_STARTED, EventHub, enqueue_event
 from saakh.events.schemas import Event, EventType
-from tests.live_server import TIMEOUT_SECONDS, wait_until
+from tests.live_server import TIMEOUT_SECONDS
 
 REP_ID = uuid4()
 EVENT = Event(type=EventType.SMS_UPDATED)

@@ -1,45 +1,21 @@
 """One suite for the fake, and for the HTTP adapter in front of a gateway backed by the fake."""
 
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 import pytest
-from fastapi import FastAPI, HTTPException
 from httpx import ASGITransport
 
 from dev.fakes.payout import PayoutBehavior
 from saakh.models.payout_account import PayoutAccountStatus
 from saakh.providers.http_payout import PayoutGatewaySettings, create_payout_provider
 from saakh.providers.payout import FundingAccountRequest, PayoutProviderError, TransferRequest
+from tests.payouts.gateway import create_gateway
 
 PAYOUT_ID = uuid4()
 REQUEST = TransferRequest(
     funding_account_id="fa_1", payee_name="फ़रहान शेख़", payee_upi="farhan@okbank", amount=50_000
 )
 ACCOUNT_REQUEST = FundingAccountRequest(rep_id=uuid4(), holder_name="Priya", upi_id="priya@okaxis")
-
-
-def parse_idempotency_key(key):
-    payout_hex, _, attempt_number = key.partition("_")
-    return UUID(payout_hex), int(attempt_number or 1)
-
-
-def create_gateway(fake):
-    gateway = FastAPI()
-    gateway.post("/funding-accounts")(fake.link_funding_account)
-    gateway.get("/funding-accounts/{funding_account_id}")(fake.get_funding_account)
-
-    @gateway.put("/transfers/{key}")
-    async def submit_transfer(key: str, body: TransferRequest):
-        return await fake.submit_payout(*parse_idempotency_key(key), body)
-
-    @gateway.get("/transfers/{key}")
-    async def get_transfer(key: str):
-        result = await fake.get_payout_status(*parse_idempotency_key(key))
-        if result is None:
-            raise HTTPException(404)
-        return result
-
-    return gateway
 
 
 @pytest.fixture(params=["fake", "http"])

@@ -1,6 +1,7 @@
 """One case per fault. payouts/test_reconciliation.py and sms/test_outbound.py have the others."""
 
 import asyncio
+import json
 from dataclasses import replace
 from datetime import timedelta
 from uuid import uuid4
@@ -8,6 +9,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import event
 from sqlalchemy.exc import OperationalError
+from websockets import CloseCode, connect
 
 from dev.factory import CUSTOMER_NAME, CUSTOMER_PHONE
 from dev.fakes.payout import FakePayoutProvider
@@ -18,6 +20,7 @@ from saakh.payouts.tasks import reconcile_payouts
 from saakh.providers.task_queue import CeleryTaskQueue
 from saakh.runtime import Runtime
 from saakh.sms.tasks import fail_sms_with_expired_lease, requeue_unclaimed_sms
+from tests.live_server import TIMEOUT_SECONDS, serve_app
 from tests.messages.helpers import list_messages, send_message
 
 CONTACT = {"name": CUSTOMER_NAME, "phone": CUSTOMER_PHONE}
@@ -150,6 +153,20 @@ async def test_terminated_connections_cost_one_503_and_no_session(client, termin
     terminate_connections()
 
     assert [(await client.get("/profile")).status_code for _ in range(3)] == [503, 200, 200]
+
+
+async def test_socket_is_told_to_reconnect_and_not_to_sign_out_in_a_database_outage(
+    app, client, terminate_connections
+):
+    token = client.headers["Authorization"].removeprefix("Bearer ")
+    await client.get("/profile")
+    terminate_connections()
+
+    async with serve_app(app) as address, connect(f"ws://{address}/events", proxy=None) as socket:
+        await socket.send(json.dumps({"token": token}))
+        await asyncio.wait_for(socket.wait_closed(), TIMEOUT_SECONDS)
+
+    assert socket.close_code == CloseCode.TRY_AGAIN_LATER
 
 
 async def test_write_is_not_acknowledged_if_its_commit_fails(

@@ -7,13 +7,14 @@ import pytest
 from sqlalchemy import text
 
 from dev.factory import CUSTOMER_NAME, CUSTOMER_PHONE, LEAD_PHONE
+from dev.polling import wait_until
 from dev.processes import (
     ProcessLauncher,
     build_loopback_url,
     build_storage_environment,
     find_free_port,
 )
-from tests.live_server import create_live_client, wait_until
+from tests.live_server import create_live_client
 from tests.main_flow import MainFlow
 from tests.messages.helpers import deliver_sms
 

@@ -7,6 +7,7 @@ import pytest
 from sqlalchemy import text
 
 from dev.factory import CUSTOMER_NAME, CUSTOMER_PHONE
+from dev.polling import wait_until
 from dev.processes import (
     ProcessLauncher,
     build_loopback_url,
@@ -15,7 +16,7 @@ from dev.processes import (
 )
 from saakh.providers.task_queue import CeleryTaskQueue
 from saakh.sms.outbound import SEND_SMS_TASK
-from tests.live_server import create_live_client, wait_until
+from tests.live_server import create_live_client
 
 COUNT_BLOCKED_QUERIES = text(
     "SELECT count(*) FROM pg_stat_activity"
@@ -37,7 +38,7 @@ def stop_when_blocked(runtime):
         await wait_until(count_blocked_queries)
         await asyncio.to_thread(process.stop_process)
 
-    return lambda process: asyncio.create_task(stop_when_blocked(process))
+    return stop_when_blocked
 
 
 async def test_api_finishes_a_request_in_progress(launcher, runtime, client, stop_when_blocked):
@@ -58,7 +59,7 @@ async def test_api_finishes_a_request_in_progress(launcher, runtime, client, sto
                 request = asyncio.create_task(
                     live_client.post("/contacts", json=contact, headers=client.headers)
                 )
-                shutdown = stop_when_blocked(api)
+                shutdown = asyncio.create_task(stop_when_blocked(api))
                 await wait_until(is_refusing_requests)
             response, _ = await asyncio.gather(request, shutdown)
 
@@ -76,7 +77,7 @@ async def test_worker_finishes_a_task_in_progress(
         async with runtime.begin() as transaction:
             await transaction.execute(text("LOCK TABLE outbound_sms"))
             await CeleryTaskQueue(runtime.settings).enqueue_task(SEND_SMS_TASK, [sms.id])
-            shutdown = stop_when_blocked(worker)
+            shutdown = asyncio.create_task(stop_when_blocked(worker))
             await wait_until(is_shutting_down)
         await shutdown
 
