@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const toastSlice = createSlice({
   name: 'toast',
-  initialState: { current: null },
+  initialState: { current: null, openSheetCount: 0 },
   reducers: {
     /** Payload: `{message, tone?: 'success' | 'error' | 'info', route?: {name, params}}`. */
     toastShown(state, { payload }) {
@@ -11,9 +11,19 @@ export const toastSlice = createSlice({
     toastDismissed(state) {
       state.current = null;
     },
+    sheetOpened(state) {
+      state.openSheetCount += 1;
+    },
+    sheetClosed(state) {
+      state.openSheetCount -= 1;
+    },
   },
-  selectors: { selectToast: state => state.current },
+  selectors: {
+    selectToast: state => state.current,
+    selectIsSheetOpen: state => state.openSheetCount > 0,
+  },
 });
 
-export const { toastShown, toastDismissed } = toastSlice.actions;
-export const { selectToast } = toastSlice.selectors;
+export const { toastShown, toastDismissed, sheetOpened, sheetClosed } =
+  toastSlice.actions;
+export const { selectToast, selectIsSheetOpen } = toastSlice.selectors;

@@ -5,8 +5,11 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useLayoutEffect, useRef } from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import { useBackPress } from '../../hooks/useBackPress';
+import { sheetClosed, sheetOpened } from '../../store/toastSlice';
 import { COLORS, RADII, SPACING } from '../../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -36,6 +39,7 @@ function Handle() {
 
 function OpenSheet({ title, onClose, children }) {
   const modalRef = useRef(null);
+  const dispatch = useDispatch();
   const insets = useSafeAreaInsets();
 
   useLayoutEffect(() => {
@@ -46,15 +50,11 @@ function OpenSheet({ title, onClose, children }) {
   }, []);
 
   useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+    dispatch(sheetOpened());
+    return () => dispatch(sheetClosed());
+  }, [dispatch]);
+
+  useBackPress(onClose);
 
   function handleDismiss() {
     // The ref is null if the parent closed this sheet, and it may have opened another since.

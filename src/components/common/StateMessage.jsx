@@ -3,6 +3,12 @@ import { COLORS, RADII, SPACING, TINTS } from '../../theme';
 import AppText from './AppText';
 import Button from './Button';
 
+// The gray tint's own background is invisible on a screen's background.
+const ILLUSTRATION_TINTS = {
+  ...TINTS,
+  gray: { ...TINTS.gray, background: COLORS.border },
+};
+
 /** An illustration, a sentence and an optional action, centered in the available space. */
 export default function StateMessage({
   icon: Icon,
@@ -12,7 +18,7 @@ export default function StateMessage({
   actionLabel,
   onAction,
 }) {
-  const { background, foreground } = TINTS[tint];
+  const { background, foreground } = ILLUSTRATION_TINTS[tint];
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>

@@ -8,7 +8,11 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectToast, toastDismissed } from '../../store/toastSlice';
+import {
+  selectIsSheetOpen,
+  selectToast,
+  toastDismissed,
+} from '../../store/toastSlice';
 import { COLORS, RADII, SHADOWS, SPACING, TINTS } from '../../theme';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -24,6 +28,7 @@ const TONES = {
 
 export default function ToastHost() {
   const toast = useSelector(selectToast);
+  const isSheetOpen = useSelector(selectIsSheetOpen);
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -45,6 +50,10 @@ export default function ToastHost() {
     navigation.navigate(toast.route.name, toast.route.params);
   }
 
+  // At the bottom, a toast would cover the buttons of a sheet.
+  const position = isSheetOpen
+    ? { top: insets.top + SPACING.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
   const { Icon, tint } = TONES[toast.tone];
   const content = (
     <View role="status" style={styles.toast}>
@@ -62,12 +71,9 @@ export default function ToastHost() {
 
   return (
     <KeyboardStickyView
+      enabled={!isSheetOpen}
       offset={{ opened: insets.bottom }}
-      style={[
-        styles.host,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
-        !toast.route && styles.inert,
-      ]}
+      style={[styles.host, position, !toast.route && styles.inert]}
     >
       {toast.route ? (
         <Touchable aria-label={toast.message} onPress={openRoute}>
