@@ -1,14 +1,18 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
+import { SIZES } from '../../src/theme';
 import { createDemoRep, createRep } from '../support/api';
 import { getVisibleText, openApp, setOnline } from '../support/app';
 import { API_URL } from '../support/servers';
 
+const CONTROL_SELECTOR =
+  '[role=button], [role=tab], [role=checkbox], [role=radio]';
 const DEVICES = [
   { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
   { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 20 } },
 ];
 // Sheets and safe areas follow a resize with an animation that exposes no completion signal.
+const INSET_ANIMATION_MS = 300;
 const RESIZE_ANIMATION_MS = 700;
 
 async function checkAccessibility(page, name) {
@@ -23,18 +27,37 @@ async function checkAccessibility(page, name) {
   expect.soft(seriousViolations, `axe violations in ${name}`).toEqual([]);
 }
 
-/** Saves screenshots/WIDTH/NAME.png for each device, and checks the screen with axe. */
+async function checkTouchTargets(page, name) {
+  const smallControls = await page
+    .locator(CONTROL_SELECTOR)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls, minimumSize) =>
+        controls
+          .filter(
+            control =>
+              Math.min(control.offsetWidth, control.offsetHeight) < minimumSize,
+          )
+          .map(control => control.ariaLabel ?? control.textContent),
+      SIZES.touchTarget,
+    );
+  expect.soft(smallControls, `small touch targets in ${name}`).toEqual([]);
+}
+
+/** Saves screenshots/WIDTH/NAME.png for each device, and checks the screen's accessibility. */
 export async function captureScreen(page, name) {
   const devTools = await page.context().newCDPSession(page);
   for (const { viewport, insets } of DEVICES) {
-    await page.setViewportSize(viewport);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.waitForTimeout(INSET_ANIMATION_MS);
+    await page.setViewportSize(viewport);
     await page.waitForTimeout(RESIZE_ANIMATION_MS);
     await page.screenshot({
       path: `screenshots/${viewport.width}/${name}.png`,
     });
   }
   await checkAccessibility(page, name);
+  await checkTouchTargets(page, name);
 }
 
 export async function waitForContent(page) {
