@@ -29,7 +29,8 @@ test('shows the empty state without referrals', async () => {
 
 test.each([
   [{ dueAmount: 200_000, paidAmount: 50_000 }, '₹2,000 due'],
-  [{ dueAmount: 0, paidAmount: 50_000 }, '₹500 paid'],
+  [{ processingAmount: 200_000, paidAmount: 50_000 }, '₹2,000 processing'],
+  [{ paidAmount: 50_000 }, '₹500 paid'],
 ])('shows the payout totals %j as "%s"', async (totals, expectedText) => {
   await renderReferrals([totals]);
 

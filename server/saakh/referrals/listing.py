@@ -3,9 +3,9 @@ from functools import cache
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, or_, select, true
+from sqlalchemy import ColumnElement, bindparam, func, or_, select, true
 
-from saakh.models.payout import IS_OWED, Payout, PayoutStatus
+from saakh.models.payout import PAYABLE_STATUSES, Payout, PayoutStatus
 from saakh.models.referral import IS_OPEN, Referral, ReferralStatus
 from saakh.pagination import KeysetQuery, Page, PageParams
 from saakh.referrals.schemas import ReferralOutput, ReferralSummaryOutput
@@ -16,11 +16,18 @@ StatusFilter = ReferralStatus | Literal["open"] | None
 
 PHONE_PUNCTUATION = re.compile(r"[\s()+-]")
 
-IS_PAID = Payout.status == PayoutStatus.PAID
+
+def sum_payouts(*statuses: PayoutStatus) -> ColumnElement[int]:
+    # Unlike in_(), equalities need no rendering step at each execution.
+    has_status = or_(*(Payout.status == status for status in statuses))
+    return func.coalesce(func.sum(Payout.amount).filter(has_status), 0)
+
+
 PAYOUT_TOTALS = (
     select(
-        func.coalesce(func.sum(Payout.amount).filter(IS_OWED), 0).label("due_amount"),
-        func.coalesce(func.sum(Payout.amount).filter(IS_PAID), 0).label("paid_amount"),
+        sum_payouts(*PAYABLE_STATUSES).label("due_amount"),
+        sum_payouts(PayoutStatus.PROCESSING).label("processing_amount"),
+        sum_payouts(PayoutStatus.PAID).label("paid_amount"),
     )
     .where(Payout.referral_id == Referral.id)
     .lateral()

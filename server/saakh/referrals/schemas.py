@@ -78,10 +78,11 @@ class ReferralOutput(Schema):
 
 
 class ReferralSummaryOutput(ReferralOutput):
-    """A list row. `due_amount` and `paid_amount` total the referral's payouts, in paise."""
+    """A list row. Its amounts total the referral's payouts in paise; a failed one is due."""
 
     has_warning: bool
     due_amount: int
+    processing_amount: int
     paid_amount: int
 
 

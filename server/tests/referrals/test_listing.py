@@ -74,11 +74,11 @@ async def test_search_with_a_nul_character_is_refused(client):
 @pytest.mark.parametrize(
     ("sale_payout_status", "expected_totals"),
     [
-        ("due", (200_000, 50_000)),
-        ("processing", (200_000, 50_000)),
-        ("failed", (200_000, 50_000)),
-        ("paid", (0, 250_000)),
-        ("cancelled", (0, 50_000)),
+        ("due", (200_000, 0, 50_000)),
+        ("processing", (0, 200_000, 50_000)),
+        ("failed", (200_000, 0, 50_000)),
+        ("paid", (0, 0, 250_000)),
+        ("cancelled", (0, 0, 50_000)),
     ],
 )
 async def test_row_totals_its_payouts(client, factory, rep, sale_payout_status, expected_totals):
@@ -88,7 +88,7 @@ async def test_row_totals_its_payouts(client, factory, rep, sale_payout_status, 
 
     [row] = await list_referrals(client)
 
-    assert (row["dueAmount"], row["paidAmount"]) == expected_totals
+    assert (row["dueAmount"], row["processingAmount"], row["paidAmount"]) == expected_totals
 
 
 @pytest.mark.parametrize("flag", ["is_duplicate", "is_self_referred", "is_forwarded"])

@@ -51,8 +51,8 @@ export default function CountsCard({ summary }) {
 
 const styles = StyleSheet.create({
   card: {
-    gap: SPACING.xs,
-    paddingHorizontal: 0,
+    gap: 0,
+    paddingHorizontal: 2,
     paddingVertical: SPACING.md,
   },
   count: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },

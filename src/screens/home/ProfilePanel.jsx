@@ -7,12 +7,16 @@ import Button from '../../components/common/Button';
 import GradientPanel from '../../components/common/GradientPanel';
 import StarRating from '../../components/common/StarRating';
 import { COLORS, SPACING } from '../../theme';
+import { formatHeadline } from '../../utils/profile';
 
 function AverageRating({ rating }) {
   if (rating === null) {
     return (
       <AppText variant="label" color={COLORS.textInverse} style={styles.text}>
-        No endorsements yet.{'\n'}Send your first request.
+        No endorsements yet.{'\n'}
+        <AppText variant="detail" color={COLORS.textInverse}>
+          Send your first request.
+        </AppText>
       </AppText>
     );
   }
@@ -29,9 +33,7 @@ function AverageRating({ rating }) {
 export default function ProfilePanel({ profile, averageRating }) {
   const navigation = useNavigation();
   const { name, photoUrl } = profile;
-  const headline = [profile.title, profile.companyName]
-    .filter(Boolean)
-    .join(' · ');
+  const headline = formatHeadline(profile);
 
   return (
     <GradientPanel style={styles.panel}>
@@ -52,7 +54,7 @@ export default function ProfilePanel({ profile, averageRating }) {
           )}
         </View>
       </View>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.footer]}>
         <AverageRating rating={averageRating} />
         <Button
           isCompact
@@ -70,6 +72,7 @@ export default function ProfilePanel({ profile, averageRating }) {
 const styles = StyleSheet.create({
   panel: { gap: SPACING.md, paddingVertical: SPACING.lg },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  footer: { gap: SPACING.xs },
   text: { flex: 1 },
   rating: {
     flex: 1,

@@ -21,7 +21,11 @@ function RequestButton({ type, icon: Icon, hasGradient = false }) {
       )}
       <View style={styles.content}>
         <Icon size={22} color={COLORS.textInverse} />
-        <AppText variant="button" color={COLORS.textInverse}>
+        <AppText
+          variant="button"
+          color={COLORS.textInverse}
+          style={styles.label}
+        >
           {`Request\n${type}`}
         </AppText>
       </View>
@@ -52,7 +56,9 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.sm,
-    padding: SPACING.md,
+    gap: 10,
+    padding: SPACING.card,
+    paddingRight: SPACING.sm,
   },
+  label: { lineHeight: 19 },
 });

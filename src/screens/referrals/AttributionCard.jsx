@@ -26,7 +26,7 @@ function summarizeOffer(offer) {
 
 /** @param {{referral: import('../../api/schema').ReferralDetailOutput}} props */
 export default function AttributionCard({ referral }) {
-  const { contactedAt, soldAt } = referral;
+  const { contactedAt } = referral;
   return (
     <Card>
       <DetailRow label="Referred by" value={referral.referrerName} />
@@ -52,7 +52,6 @@ export default function AttributionCard({ referral }) {
           value={formatDateTime(contactedAt)}
         />
       )}
-      {soldAt && <DetailRow label="Sold on" value={formatDateTime(soldAt)} />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import ListRow from '../../components/common/ListRow';
 import RowGroup from '../../components/common/RowGroup';
@@ -30,13 +31,20 @@ export default function FollowUpSheet({ referral, isOpen, onClose }) {
             <ListRow
               key={preset.label}
               title={preset.label}
-              subtitle={`${format(preset.date, 'EEE')} ${formatDateTime(preset.date)}`}
               trailing={
-                isSaving && (
+                isSaving ? (
                   <ActivityIndicator aria-label="Saving" color={COLORS.teal} />
+                ) : (
+                  <AppText
+                    variant="detail"
+                    color={COLORS.textSecondary}
+                    align="right"
+                    style={styles.date}
+                  >
+                    {format(preset.date, 'EEE')} {formatDateTime(preset.date)}
+                  </AppText>
                 )
               }
-              hasChevron={!isSaving}
               disabled={setFollowUp.isPending}
               onPress={() => selectPreset(preset)}
             />
@@ -54,3 +62,7 @@ export default function FollowUpSheet({ referral, isOpen, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  date: { maxWidth: '55%' },
+});

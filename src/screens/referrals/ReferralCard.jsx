@@ -5,11 +5,21 @@ import Avatar from '../../components/common/Avatar';
 import Badge from '../../components/common/Badge';
 import Card from '../../components/common/Card';
 import Divider from '../../components/common/Divider';
-import { COLORS, SPACING } from '../../theme';
+import { COLORS, SPACING, TINTS } from '../../theme';
 import { formatRupees } from '../../utils/currency';
 import { formatDate, formatRelativeTime } from '../../utils/dates';
 import { describeFollowUp } from '../../utils/followUps';
 import { REFERRAL_STATUSES } from './referralStatuses';
+
+const PAYOUT_TOTALS = [
+  { field: 'dueAmount', label: 'due', color: COLORS.warning },
+  {
+    field: 'processingAmount',
+    label: 'processing',
+    color: TINTS.blue.foreground,
+  },
+  { field: 'paidAmount', label: 'paid', color: COLORS.success },
+];
 
 function describeTiming({ status, soldAt, followUpAt, createdAt }) {
   if (soldAt) {
@@ -20,19 +30,17 @@ function describeTiming({ status, soldAt, followUpAt, createdAt }) {
     : formatRelativeTime(createdAt);
 }
 
-function PayoutTotal({ referral: { dueAmount, paidAmount } }) {
-  if (dueAmount > 0) {
-    return (
-      <AppText variant="bodyStrong" color={COLORS.warning}>
-        {formatRupees(dueAmount)} due
-      </AppText>
-    );
+/** Shows the total that most needs the rep's attention. */
+function PayoutTotal({ referral }) {
+  const total = PAYOUT_TOTALS.find(({ field }) => referral[field] > 0);
+  if (!total) {
+    return null;
   }
-  return paidAmount > 0 ? (
-    <AppText variant="bodyStrong" color={COLORS.success}>
-      {formatRupees(paidAmount)} paid
+  return (
+    <AppText variant="bodyStrong" color={total.color}>
+      {formatRupees(referral[total.field])} {total.label}
     </AppText>
-  ) : null;
+  );
 }
 
 /** @param {{referral: import('../../api/schema').ReferralSummaryOutput, onPress: Function}} props */
@@ -62,7 +70,7 @@ export default function ReferralCard({ referral, onPress }) {
         <AppText
           variant="detail"
           color={COLORS.textSecondary}
-          style={styles.text}
+          style={styles.timing}
         >
           {describeTiming(referral)}
         </AppText>
@@ -79,6 +87,12 @@ export default function ReferralCard({ referral, onPress }) {
 
 const styles = StyleSheet.create({
   leadRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
+  timing: { flexGrow: 1 },
   text: { flex: 1 },
 });

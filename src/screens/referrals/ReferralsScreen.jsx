@@ -29,15 +29,14 @@ const FILTERS = [
 ];
 
 function buildEmptyState({ status, searchText }, navigation) {
-  const showAll = () => navigation.setParams({ status: ALL_FILTER.value });
   if (searchText) {
     return {
       icon: SearchX,
       tint: 'gray',
       title: 'No results',
-      message: "Try the lead's or the referrer's name or number.",
-      actionLabel: status && 'Search all referrals',
-      onAction: showAll,
+      message: status
+        ? 'Try looking under All.'
+        : "Try the lead's or the referrer's name or number.",
     };
   }
   if (status) {
@@ -47,13 +46,13 @@ function buildEmptyState({ status, searchText }, navigation) {
       title: `No ${status} referrals`,
       message: 'None of your leads has this status right now.',
       actionLabel: 'Show all referrals',
-      onAction: showAll,
+      onAction: () => navigation.setParams({ status: ALL_FILTER.value }),
     };
   }
   return {
     icon: Users,
     title: 'No referrals yet',
-    message: 'Ask a happy customer who else you could help.',
+    message: 'Ask a happy customer for a lead.',
     actionLabel: 'Request referral',
     onAction: () => navigation.navigate('Compose', { type: 'referral' }),
   };

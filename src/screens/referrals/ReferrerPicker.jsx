@@ -12,15 +12,17 @@ import SelectionMark from '../../components/common/SelectionMark';
 import TextButton from '../../components/common/TextButton';
 import { filterContacts } from '../../utils/contactSearch';
 import { formatPhone } from '../../utils/phone';
+import { getDisplayName } from '../../utils/recipients';
 
 // The rest of the form stays in view, and the search reaches every other contact.
 const MAX_SHOWN_CONTACTS = 3;
 
-function ContactRow({ contact: { name, phone }, ...rowProps }) {
+function ContactRow({ contact, ...rowProps }) {
+  const { name, phone } = contact;
   return (
     <ListRow
       leading={<Avatar name={name} />}
-      title={name || formatPhone(phone)}
+      title={getDisplayName(contact)}
       subtitle={name && formatPhone(phone)}
       {...rowProps}
     />
@@ -60,7 +62,8 @@ export default function ReferrerPicker({ form, contacts }) {
 
   // Newest first, so that a contact added from here is on top.
   const matches = filterContacts(contacts, searchText).sort(
-    (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+    (first, second) =>
+      Date.parse(second.createdAt) - Date.parse(first.createdAt),
   );
   const hasNoResults = searchText !== '' && matches.length === 0;
   return (

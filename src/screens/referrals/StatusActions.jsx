@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../components/common/Button';
 import { useUpdateReferralStatus } from '../../hooks/useReferrals';
 import { SPACING } from '../../theme';
-import UndoSaleButton from './UndoSaleButton';
+import SaleNotice from './SaleNotice';
 
 export default function StatusActions({ referral }) {
   const updateStatus = useUpdateReferralStatus(referral.id);
@@ -22,10 +22,10 @@ export default function StatusActions({ referral }) {
 
   if (referral.status === 'sold') {
     return (
-      <UndoSaleButton
+      <SaleNotice
         referral={referral}
-        isLoading={updateStatus.isPending}
-        onConfirm={() => updateStatus.mutate(reopenedStatus)}
+        isUndoing={updateStatus.isPending}
+        onUndo={() => updateStatus.mutate(reopenedStatus)}
       />
     );
   }

@@ -1,8 +1,11 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import Button from '../../components/common/Button';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ConfirmSheet from '../../components/common/ConfirmSheet';
+import Notice from '../../components/common/Notice';
+import TextButton from '../../components/common/TextButton';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { COLORS } from '../../theme';
 import { formatRupees } from '../../utils/currency';
+import { formatDateTime } from '../../utils/dates';
 
 const STARTED_STATUSES = ['processing', 'paid'];
 
@@ -12,22 +15,28 @@ function describeUndo(salePayout) {
     : 'The referral reopens and no longer counts as a sale.';
 }
 
-/** Renders nothing once the sale payout has started, because the sale is then final. */
-export default function UndoSaleButton({ referral, isLoading, onConfirm }) {
+/** States the sale, and offers Undo until its payout has started. */
+export default function SaleNotice({ referral, isUndoing, onUndo }) {
   const sheet = useDisclosure();
   const salePayout = referral.payouts.find(({ kind }) => kind === 'sale');
+  const canUndo = !STARTED_STATUSES.includes(salePayout?.status);
 
-  if (STARTED_STATUSES.includes(salePayout?.status)) {
-    return null;
-  }
   return (
     <>
-      <Button
-        isCompact
-        label="Undo sale"
-        icon={Undo2}
-        variant="outline"
-        onPress={sheet.open}
+      <Notice
+        icon={CircleCheck}
+        tint="green"
+        message={`Sold on ${formatDateTime(referral.soldAt)}`}
+        action={
+          canUndo && (
+            <TextButton
+              label="Undo"
+              accessibilityLabel="Undo sale"
+              color={COLORS.success}
+              onPress={sheet.open}
+            />
+          )
+        }
       />
       <ConfirmSheet
         isOpen={sheet.isOpen}
@@ -35,8 +44,8 @@ export default function UndoSaleButton({ referral, isLoading, onConfirm }) {
         message={describeUndo(salePayout)}
         confirmLabel="Undo the sale"
         cancelLabel="Keep it sold"
-        isLoading={isLoading}
-        onConfirm={onConfirm}
+        isLoading={isUndoing}
+        onConfirm={onUndo}
         onClose={sheet.close}
       />
     </>
