@@ -91,6 +91,22 @@ test('the first interaction with a form marks its request opened', async ({
   await expect.poll(() => getRequestStatus(rep)).toBe('opened');
 });
 
+test('a form ignores a second submit while the first is pending', async ({
+  page,
+}) => {
+  await page.goto(await sendRequest(await createRep(), 'referral'));
+  const dispatchSubmit = () =>
+    page
+      .locator('form')
+      .evaluate(form =>
+        form.dispatchEvent(new Event('submit', { cancelable: true })),
+      );
+
+  const areAccepted = [await dispatchSubmit(), await dispatchSubmit()];
+
+  expect(areAccepted).toEqual([true, false]);
+});
+
 test('markup in names is literal text on the public page', async ({ page }) => {
   const rep = await createRep({
     profile: { name: '<b>Asha</b>', title: '', bio: '' },

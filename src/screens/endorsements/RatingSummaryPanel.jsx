@@ -23,7 +23,7 @@ export default function RatingSummaryPanel({ summary }) {
         <AppText aria-hidden variant="hero" color={COLORS.textInverse}>
           {summary.average.toFixed(1)}
         </AppText>
-        <StarRating rating={summary.average} />
+        <StarRating isOnPanel rating={summary.average} />
         <AppText variant="detail" color={COLORS.textInverse}>
           {formatNumber(summary.count)} on your page
         </AppText>
@@ -80,10 +80,18 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.xl,
+    gap: SPACING.lg,
+    padding: SPACING.card,
   },
   average: { alignItems: 'center', gap: SPACING.xs },
-  breakdown: { flexGrow: 1, flexBasis: 110, gap: 2 },
+  breakdown: {
+    flexGrow: 1,
+    flexBasis: 120,
+    gap: 2,
+    padding: SPACING.md,
+    borderRadius: RADII.input,
+    backgroundColor: COLORS.panelInset,
+  },
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   rating: { fontVariant: ['tabular-nums'] },
   track: {

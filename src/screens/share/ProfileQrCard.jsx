@@ -1,18 +1,14 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import Avatar from '../../components/common/Avatar';
 import GradientPanel from '../../components/common/GradientPanel';
+import QrCodeTile from '../../components/common/QrCodeTile';
 import StarRating from '../../components/common/StarRating';
-import { COLORS, RADII, SPACING } from '../../theme';
+import { COLORS, SPACING } from '../../theme';
 import { formatHeadline } from '../../utils/profile';
 import { formatCount } from '../../utils/text';
 
-// The compact sizes keep the whole QR code above the footer on a short phone.
-const COMPACT_WINDOW_HEIGHT = 700;
-
-export default function ProfileQrCard({ ref, profile, summary }) {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+export default function ProfileQrCard({ ref, profile, summary, isCompact }) {
   const headline = formatHeadline(profile);
 
   return (
@@ -33,21 +29,14 @@ export default function ProfileQrCard({ ref, profile, summary }) {
           </AppText>
         )}
       </View>
-      <View
-        accessible
-        role="img"
-        aria-label="QR code of your public page"
-        style={styles.qrCode}
-      >
-        <QRCode
-          value={profile.publicUrl}
-          size={isCompact ? 130 : 200}
-          color={COLORS.navy}
-        />
-      </View>
+      <QrCodeTile
+        url={profile.publicUrl}
+        label="QR code of your public page"
+        size={isCompact ? 130 : 200}
+      />
       {summary?.count > 0 && (
         <View style={styles.rating}>
-          <StarRating rating={summary.average} />
+          <StarRating isOnPanel rating={summary.average} />
           <AppText
             variant="bodyStrong"
             color={COLORS.textInverse}
@@ -64,11 +53,6 @@ export default function ProfileQrCard({ ref, profile, summary }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', gap: SPACING.md },
-  qrCode: {
-    padding: SPACING.xl,
-    borderRadius: RADII.panel,
-    backgroundColor: COLORS.surface,
-  },
   rating: {
     flexDirection: 'row',
     flexWrap: 'wrap',

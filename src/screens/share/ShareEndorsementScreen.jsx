@@ -52,7 +52,6 @@ export default function ShareEndorsementScreen({ navigation, route }) {
             ) : (
               <StateMessage
                 icon={EyeOff}
-                tint="gray"
                 title="Nothing to share here"
                 message="Choose one of the endorsements on your public page."
                 actionLabel="See endorsements"

@@ -266,3 +266,9 @@ a:active,
   background: #f3f4f6;
   color: #4b5563;
 }
+
+@media (min-width: 960px) {
+  main {
+    padding-top: 32px;
+  }
+}

@@ -203,7 +203,6 @@ progress::-moz-progress-bar {
 
   .profile {
     align-items: start;
-    padding-top: 32px;
   }
 
   .profile-summary {

@@ -96,7 +96,10 @@
       <p class="multiline">{{ endorsement.text }}</p>
     </article>
     {% else %}
-    <p class="card secondary centered">{{ "No endorsements yet." if is_first_page else "No older endorsements." }}</p>
+    <div class="card outcome">
+      <span class="outcome-icon tint-teal">{{ icon("star") }}</span>
+      <p class="secondary">{{ "No endorsements yet." if is_first_page else "No older endorsements." }}</p>
+    </div>
     {% endfor %}
     {% if endorsements.next_cursor %}
     <a class="button outlined" rel="next" href="?cursor={{ endorsements.next_cursor|urlencode }}#endorsements">Older endorsements</a>
