@@ -35,15 +35,18 @@ class VisibilityInput(Schema):
     visible: StrictBool
 
 
-class EndorsementOutput(Schema):
-    id: UUID
-    request_id: UUID
+class PublicEndorsement(Schema):
     author_name: str
     rating: int
     text: str
+    created_at: datetime
+
+
+class EndorsementOutput(PublicEndorsement):
+    id: UUID
+    request_id: UUID
     visible: bool
     company_review_prompted: bool
-    created_at: datetime
 
 
 class RatingCount(Schema):

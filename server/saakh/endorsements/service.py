@@ -3,31 +3,37 @@ from uuid import UUID
 from sqlalchemy import bindparam, insert, select, update
 
 from saakh.activity.recording import record_activity
-from saakh.endorsements.schemas import EndorsementOutput, EndorsementSubmission
+from saakh.endorsements.schemas import EndorsementOutput, EndorsementSubmission, PublicEndorsement
 from saakh.errors import NotFoundError
 from saakh.models.activity import ActivityKind
 from saakh.models.endorsement import Endorsement
 from saakh.pagination import KeysetQuery, Page, PageParams
 from saakh.runtime import AnyRow, Reader, Transaction
 
-OUTPUT_COLUMNS = (
-    Endorsement.id,
-    Endorsement.request_id,
+PUBLIC_COLUMNS = (
     Endorsement.author_name,
     Endorsement.rating,
     Endorsement.text,
-    Endorsement.visible,
-    Endorsement.company_review_prompted,
     Endorsement.created_at,
 )
+OUTPUT_COLUMNS = (
+    *PUBLIC_COLUMNS,
+    Endorsement.id,
+    Endorsement.request_id,
+    Endorsement.visible,
+    Endorsement.company_review_prompted,
+)
 
-SELECT_ENDORSEMENTS = select(*OUTPUT_COLUMNS).where(Endorsement.rep_id == bindparam("rep_id"))
+BELONGS_TO_REP = Endorsement.rep_id == bindparam("rep_id")
 ALL_ENDORSEMENTS = KeysetQuery(
-    EndorsementOutput, SELECT_ENDORSEMENTS, Endorsement.created_at, Endorsement.id
+    EndorsementOutput,
+    select(*OUTPUT_COLUMNS).where(BELONGS_TO_REP),
+    Endorsement.created_at,
+    Endorsement.id,
 )
 VISIBLE_ENDORSEMENTS = KeysetQuery(
-    EndorsementOutput,
-    SELECT_ENDORSEMENTS.where(Endorsement.visible),
+    PublicEndorsement,
+    select(*PUBLIC_COLUMNS).where(BELONGS_TO_REP, Endorsement.visible),
     Endorsement.created_at,
     Endorsement.id,
 )
@@ -41,7 +47,7 @@ async def list_endorsements(
 
 async def list_visible_endorsements(
     reader: Reader, rep_id: UUID, page: PageParams
-) -> Page[EndorsementOutput]:
+) -> Page[PublicEndorsement]:
     return await VISIBLE_ENDORSEMENTS.fetch_page(reader, page, rep_id=rep_id)
 
 

@@ -1,7 +1,7 @@
 """Turns a template into a response with the headers of a public page."""
 
 from collections.abc import Mapping
-from functools import cache
+from functools import cache, lru_cache
 from http import HTTPStatus
 from urllib.parse import urlsplit
 
@@ -12,6 +12,7 @@ from saakh.public_pages.filters import FILTERS
 from saakh.public_pages.static_files import STATIC_PATH
 from saakh.settings import Settings
 
+MACRO_CACHE_SIZE = 2000
 INDEXABLE_HEADERS = {
     "Cache-Control": "no-cache",
     "Content-Security-Policy": (
@@ -36,6 +37,10 @@ def get_environment(public_url: str) -> Environment:
     environment.filters.update(FILTERS)
     # A proxy strips the path of public_url from requests, so links must carry it.
     environment.globals["static_path"] = urlsplit(public_url).path + STATIC_PATH
+    # These fragments take most of the time that rendering a profile needs.
+    macros = environment.get_template("partials/memoized.html").module
+    for name in ("endorsement_card", "icon"):
+        environment.globals[name] = lru_cache(MACRO_CACHE_SIZE)(getattr(macros, name))
     return environment
 
 

@@ -62,6 +62,7 @@
 .social-link {
   background: #ffffff2e;
   color: inherit;
+  font-size: 16px;
 }
 
 .profile {
@@ -86,10 +87,15 @@
 }
 
 .breakdown {
-  display: grid;
-  grid-template-columns: auto 1fr;
+  display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  gap: 20px;
+  justify-content: center;
+  gap: 8px 20px;
+}
+
+.breakdown ul {
+  flex: 1 1 11em;
 }
 
 .breakdown strong {
@@ -102,7 +108,7 @@
 
 .breakdown li {
   display: grid;
-  grid-template-columns: 3em 1fr minmax(1.5em, auto);
+  grid-template-columns: 3em 1fr minmax(2em, max-content);
   align-items: center;
   gap: 8px;
 }

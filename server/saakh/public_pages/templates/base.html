@@ -1,4 +1,3 @@
-{% from "partials/components.html" import icon %}
 <!doctype html>
 <html lang="en-IN">
   <head>

@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% from "partials/components.html" import icon, link_preview, rep_identity %}
+{% from "partials/components.html" import link_preview, rep_identity %}
 
 {% block head %}
 {% set description %}{% block description %}{% endblock %}{% endset %}

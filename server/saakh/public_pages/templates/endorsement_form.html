@@ -1,5 +1,4 @@
 {% extends "base_form.html" %}
-{% from "partials/components.html" import icon %}
 {% from "partials/fields.html" import field_error, text_field with context %}
 
 {% block title %}Endorse {{ rep.name }}{% endblock %}

@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% from "partials/components.html" import icon, outcome %}
+{% from "partials/components.html" import outcome %}
 {# 422 is a query string that does not parse, as in a link that was cut short. #}
 {% set is_broken_link = status_code in (404, 422) %}
 {% set titles = {413: "That's too long", 429: "That's all for today"} %}

@@ -1,5 +1,5 @@
 {% extends "base.html" %}
-{% from "partials/components.html" import icon, link_preview, rep_avatar %}
+{% from "partials/components.html" import link_preview, rep_avatar %}
 {% set summary = rep.rating_summary %}
 {% set count_label = summary.count ~ (" endorsement" if summary.count == 1 else " endorsements") %}
 
@@ -86,15 +86,7 @@
   <section class="endorsements stack" id="endorsements">
     <h2>What customers say</h2>
     {% for endorsement in endorsements.items %}
-    <article class="card endorsement">
-      <span class="avatar tint-{{ endorsement.author_name|avatar_tint }}" aria-hidden="true">{{ endorsement.author_name|initials }}</span>
-      <div>
-        <h3>{{ endorsement.author_name }}</h3>
-        <p class="caption">{{ endorsement.created_at|date }}</p>
-      </div>
-      <span class="stars" data-rating="{{ endorsement.rating }}" role="img" aria-label="{{ endorsement.rating }} out of 5 stars"></span>
-      <p class="multiline">{{ endorsement.text }}</p>
-    </article>
+    {{ endorsement_card(endorsement.author_name, endorsement.rating, endorsement.text, endorsement.created_at) }}
     {% else %}
     <div class="card outcome">
       <span class="outcome-icon tint-teal">{{ icon("star") }}</span>

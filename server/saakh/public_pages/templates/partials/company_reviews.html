@@ -1,4 +1,3 @@
-{% from "partials/components.html" import icon %}
 {# Map listings forbid asking only satisfied customers, and asking them to name a person. #}
 {% if rep.company_name %}
 <section class="card stack">

@@ -1,7 +1,3 @@
-{% macro icon(name) -%}
-<svg class="icon" aria-hidden="true"><use href="{{ static_path }}/icons.svg#{{ name }}"/></svg>
-{%- endmacro %}
-
 {% macro rep_avatar(rep) %}
 {% if rep.photo_url %}
 <img class="avatar" src="{{ rep.photo_url }}" alt="Photo of {{ rep.name }}">

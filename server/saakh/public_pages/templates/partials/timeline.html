@@ -1,5 +1,3 @@
-{% from "partials/components.html" import icon %}
-
 {% macro step(icon_name, title, details=[]) %}
 <li>
   <span class="step-icon tint-{{ 'green' if icon_name == 'check' else 'gray' }}">{{ icon(icon_name) }}</span>
