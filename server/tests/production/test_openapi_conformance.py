@@ -24,9 +24,10 @@ CHECKS = [
     content_type_conformance,
     response_schema_conformance,
 ]
-OPERATIONS = [
-    result.ok() for result in schemathesis.openapi.from_path(OPENAPI_PATH).get_all_operations()
-]
+# A generated Authorization header would end a case at 401, which test_authorization.py covers.
+CONFIG = schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}})
+SCHEMA = schemathesis.openapi.from_path(OPENAPI_PATH, config=CONFIG)
+OPERATIONS = [result.ok() for result in SCHEMA.get_all_operations()]
 # A random string never passes these fields' validators, so it would never reach the database.
 VALID_FIELD_VALUES = {
     "body": "Hello {link}",
