@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import Touchable from '../../components/common/Touchable';
@@ -8,7 +9,7 @@ const TABS = [
   { source: 'saved', label: 'Saved contacts' },
 ];
 
-export default function ContactSourceTabs({ value, onChange }) {
+function ContactSourceTabs({ value, onChange }) {
   return (
     <View role="tablist" style={styles.tabs}>
       {TABS.map(({ source, label }) => {
@@ -34,6 +35,8 @@ export default function ContactSourceTabs({ value, onChange }) {
     </View>
   );
 }
+
+export default memo(ContactSourceTabs);
 
 const styles = StyleSheet.create({
   tabs: {

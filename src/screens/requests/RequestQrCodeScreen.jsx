@@ -1,15 +1,15 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import GradientPanel from '../../components/common/GradientPanel';
+import QrCodeTile from '../../components/common/QrCodeTile';
 import QueryView from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
 import ScrollContent from '../../components/common/ScrollContent';
 import StateMessage from '../../components/common/StateMessage';
 import { useRequest } from '../../hooks/useRequests';
-import { COLORS, RADII, SPACING } from '../../theme';
+import { COLORS, SPACING } from '../../theme';
 import { getFirstName } from '../../utils/names';
 import { getShortName } from '../../utils/recipients';
 import ShareRequestButton from './ShareRequestButton';
@@ -31,14 +31,7 @@ function QrCodePanel({ request }) {
           {INVITATIONS[request.type]}
         </AppText>
       </View>
-      <View
-        accessible
-        role="img"
-        aria-label="QR code of the request's link"
-        style={styles.code}
-      >
-        <QRCode value={request.link} size={200} color={COLORS.navy} />
-      </View>
+      <QrCodeTile url={request.link} label="QR code of the request's link" />
       <AppText variant="detail" color={COLORS.textInverse} align="center">
         {request.status === 'opened'
           ? 'The form is open on their phone'
@@ -81,9 +74,4 @@ export default function RequestQrCodeScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', gap: SPACING.lg },
-  code: {
-    padding: SPACING.xl,
-    borderRadius: RADII.panel,
-    backgroundColor: COLORS.surface,
-  },
 });

@@ -6,7 +6,7 @@ import { useDeviceAction } from '../../hooks/useDeviceAction';
 export default function ShareRequestButton({ request, variant }) {
   const { share } = useAdapters();
   const shareRequest = useDeviceAction(() => share.shareText(request.body), {
-    failureMessage: "We couldn't open sharing. Try again.",
+    failureMessage: "We couldn't share this. Try again.",
   });
   return (
     <Button
