@@ -57,10 +57,12 @@ Fingerprint = Annotated[str, Field(pattern="^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 Fingerprints = Annotated[list[Fingerprint], NoDecode, BeforeValidator(split_comma_separated)]
 
 
-class DatabaseSettings(BaseSettings):
-    """The subset of the settings that migrations need."""
-
+class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+
+class DatabaseSettings(EnvironmentSettings):
+    """The subset of the settings that migrations need."""
 
     database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
 

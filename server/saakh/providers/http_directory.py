@@ -6,8 +6,8 @@ from typing import Generic, TypeVar
 from uuid import UUID
 
 import httpx
-from pydantic import OnErrorOmit, SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import OnErrorOmit, ValidationError
+from pydantic_settings import SettingsConfigDict
 
 from saakh.models.company import CompanyLinkStatus
 from saakh.providers.directory import (
@@ -17,19 +17,15 @@ from saakh.providers.directory import (
     DirectoryResponseError,
     LinkRequest,
 )
+from saakh.providers.http_service import HttpServiceSettings, create_http_client
 from saakh.schemas import Schema
-from saakh.settings import BaseUrl, SettingsError
 
 ItemT = TypeVar("ItemT")
 
 
-class DirectorySettings(BaseSettings):
-    model_config = SettingsConfigDict(
-        env_prefix="DIRECTORY_", hide_input_in_errors=True, env_ignore_empty=True
-    )
+class DirectorySettings(HttpServiceSettings):
+    model_config = SettingsConfigDict(env_prefix="DIRECTORY_")
 
-    url: BaseUrl | None = None
-    api_key: SecretStr | None = None
     timeout_seconds: float = 5
 
 
@@ -79,7 +75,6 @@ class HttpDirectoryProvider:
     @asynccontextmanager
     async def _translate_errors(self) -> AsyncIterator[None]:
         try:
-            # httpx limits each read, not the whole call, which a slow response could outlast.
             async with asyncio.timeout(self._timeout_seconds):
                 yield
         except httpx.HTTPStatusError as error:
@@ -93,14 +88,5 @@ class HttpDirectoryProvider:
 def create_directory_provider(
     settings: DirectorySettings, transport: httpx.AsyncBaseTransport | None = None
 ) -> HttpDirectoryProvider | None:
-    if settings.url is None:
-        return None
-    if settings.api_key is None:
-        raise SettingsError("DIRECTORY_API_KEY is required when DIRECTORY_URL is set")
-    client = httpx.AsyncClient(
-        base_url=settings.url,
-        headers={"Authorization": f"Bearer {settings.api_key.get_secret_value()}"},
-        timeout=None,
-        transport=transport,
-    )
-    return HttpDirectoryProvider(client, settings.timeout_seconds)
+    client = create_http_client(settings, transport)
+    return HttpDirectoryProvider(client, settings.timeout_seconds) if client else None

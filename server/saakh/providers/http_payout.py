@@ -4,9 +4,10 @@ from typing import TypeVar
 from uuid import UUID
 
 import httpx
-from pydantic import SecretStr, ValidationError
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic import ValidationError
+from pydantic_settings import SettingsConfigDict
 
+from saakh.providers.http_service import HttpServiceSettings, create_http_client
 from saakh.providers.payout import (
     FundingAccount,
     FundingAccountRequest,
@@ -16,7 +17,6 @@ from saakh.providers.payout import (
     build_idempotency_key,
 )
 from saakh.schemas import Schema
-from saakh.settings import BaseUrl, SettingsError
 
 # Shorter than both the app's request timeout and an attempt's lease.
 TIMEOUT_SECONDS = 10
@@ -24,13 +24,8 @@ TIMEOUT_SECONDS = 10
 BodyT = TypeVar("BodyT", bound=Schema)
 
 
-class PayoutGatewaySettings(BaseSettings):
-    model_config = SettingsConfigDict(
-        env_prefix="PAYOUT_GATEWAY_", hide_input_in_errors=True, env_ignore_empty=True
-    )
-
-    url: BaseUrl | None = None
-    api_key: SecretStr | None = None
+class PayoutGatewaySettings(HttpServiceSettings):
+    model_config = SettingsConfigDict(env_prefix="PAYOUT_GATEWAY_")
 
 
 class HttpPayoutProvider:
@@ -65,7 +60,6 @@ class HttpPayoutProvider:
     ) -> httpx.Response:
         json_body = body.model_dump(mode="json", exclude_none=True) if body else None
         try:
-            # The timeout of httpx applies to each read, so it does not bound the whole call.
             async with asyncio.timeout(TIMEOUT_SECONDS):
                 return await self._client.request(method, path, json=json_body, timeout=None)
         except (httpx.HTTPError, TimeoutError) as error:
@@ -85,11 +79,5 @@ def parse_response(body_type: type[BodyT], response: httpx.Response) -> BodyT:
 def create_payout_provider(
     settings: PayoutGatewaySettings, transport: httpx.AsyncBaseTransport | None = None
 ) -> HttpPayoutProvider | None:
-    if settings.url is None:
-        return None
-    if settings.api_key is None:
-        raise SettingsError("PAYOUT_GATEWAY_API_KEY is required when PAYOUT_GATEWAY_URL is set")
-    headers = {"Authorization": f"Bearer {settings.api_key.get_secret_value()}"}
-    return HttpPayoutProvider(
-        httpx.AsyncClient(base_url=settings.url, headers=headers, transport=transport)
-    )
+    client = create_http_client(settings, transport)
+    return HttpPayoutProvider(client) if client else None

@@ -9,10 +9,10 @@ from uuid import UUID
 import httpx
 import structlog
 from pydantic import SecretStr, field_validator
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import SettingsConfigDict
 
 from saakh.providers.sms import SmsGatewayUnavailableError, SmsRejectedError, SmsResultUnknownError
-from saakh.settings import BaseUrl, Secret, load_settings
+from saakh.settings import BaseUrl, EnvironmentSettings, Secret, load_settings
 
 TIMEOUT_SECONDS = 10
 WEBHOOK_PATH = "/webhooks/kannel"
@@ -27,10 +27,8 @@ GSM_7_CHARACTERS = frozenset(
 logger = structlog.get_logger()
 
 
-class KannelSettings(BaseSettings):
-    model_config = SettingsConfigDict(
-        env_prefix="KANNEL_", hide_input_in_errors=True, env_ignore_empty=True
-    )
+class KannelSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="KANNEL_")
 
     url: BaseUrl
     username: str

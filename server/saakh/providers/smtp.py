@@ -4,17 +4,16 @@ from typing import Literal
 
 import aiosmtplib
 from pydantic import SecretStr
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import SettingsConfigDict
 
 from saakh.providers.email import EmailDeliveryError
+from saakh.settings import EnvironmentSettings
 
 TIMEOUT_SECONDS = 10
 
 
-class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(
-        env_prefix="SMTP_", hide_input_in_errors=True, env_ignore_empty=True
-    )
+class SmtpSettings(EnvironmentSettings):
+    model_config = SettingsConfigDict(env_prefix="SMTP_")
 
     host: str
     port: int = 587
