@@ -1,4 +1,8 @@
-"""FastAPI dependencies that hand the runtime and a transaction to routes."""
+"""FastAPI dependencies that hand the runtime and a transaction to routes.
+
+Dependencies that most requests use call each other directly, because FastAPI takes far longer to
+resolve a nested dependency than Python takes to call it.
+"""
 
 from collections.abc import AsyncIterator
 from typing import Annotated
@@ -17,7 +21,8 @@ async def get_runtime(connection: HTTPConnection) -> Runtime:
 RuntimeDep = Annotated[Runtime, Depends(get_runtime)]
 
 
-async def begin_transaction(runtime: RuntimeDep) -> AsyncIterator[Transaction]:
+async def begin_transaction(connection: HTTPConnection) -> AsyncIterator[Transaction]:
+    runtime = await get_runtime(connection)
     async with runtime.begin() as transaction:
         yield transaction
 
