@@ -1,7 +1,7 @@
 """Sessions. A token is a JWT that names a session row, so deleting the row revokes it."""
 
 from datetime import timedelta
-from functools import cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
@@ -49,13 +49,17 @@ async def create_session(transaction: Transaction, rep_id: UUID) -> SessionOutpu
     return SessionOutput(token=token, rep_id=rep_id)
 
 
-async def authenticate_token(reader: Reader, token: str) -> ActiveSession:
-    key = load_jwt_key(reader.settings.session_secret)
+# The result never changes: expiry and revocation are in the session row, which is always read.
+@lru_cache(maxsize=10_000)
+def decode_session_id(token: str, secret: SecretStr) -> UUID:
     try:
-        session_id = UUID(jwt.decode(token, key, [JWT_ALGORITHM])["sid"])
+        return UUID(jwt.decode(token, load_jwt_key(secret), [JWT_ALGORITHM])["sid"])
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError from error
 
+
+async def authenticate_token(reader: Reader, token: str) -> ActiveSession:
+    session_id = decode_session_id(token, reader.settings.session_secret)
     result = await reader.execute(
         SELECT_SESSION_REP_ID, {"session_id": session_id, "now": reader.now}
     )
