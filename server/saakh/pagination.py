@@ -75,7 +75,7 @@ class KeysetQuery(Generic[ItemT]):
         self._next_page = self._first_page.where(
             row_key < cursor_key if is_descending else row_key > cursor_key
         )
-        self._item_type = item_type
+        self._page_type: type[Page[ItemT]] = Page[item_type]  # type: ignore[valid-type]
         self._cursor_adapter = TypeAdapter(tuple[sort_column.type.python_type, UUID])  # type: ignore[name-defined]
 
     async def fetch_page(
@@ -91,9 +91,9 @@ class KeysetQuery(Generic[ItemT]):
         column_names = tuple(result.keys())
         rows = [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
-        items = [self._item_type.model_validate(row) for row in rows[: page.limit]]
         next_cursor = self._encode_cursor(rows[page.limit - 1]) if len(rows) > page.limit else None
-        return Page[self._item_type](items=items, next_cursor=next_cursor)  # type: ignore[name-defined]
+        fields = {"items": rows[: page.limit], "next_cursor": next_cursor}
+        return self._page_type.model_validate(fields)
 
     def _encode_cursor(self, row: dict[str, Any]) -> str:
         cursor_json = self._cursor_adapter.dump_json((row["cursor_value"], row["cursor_id"]))
