@@ -3,6 +3,7 @@
 import asyncio
 from collections.abc import Iterator
 from contextlib import contextmanager
+from datetime import timedelta
 from uuid import UUID
 
 import structlog
@@ -19,6 +20,9 @@ from saakh.providers.task_queue import create_celery
 from saakh.runtime import Runtime
 from saakh.settings import Settings
 from saakh.sms.tasks import registry as sms_tasks
+
+# Without a limit, one provider that times out on every row would occupy all worker processes.
+ROW_BATCH_TIME_LIMIT = timedelta(seconds=20)
 
 REGISTRIES = [
     activity_tasks,
@@ -46,6 +50,16 @@ def log_task_failure(**fields: str) -> Iterator[None]:
         logger.exception("task_failed", **fields)
 
 
+async def process_rows(runtime: Runtime, task_name: str, row_ids: list[UUID]) -> None:
+    """Run the task for each row until the time limit. Periodic tasks requeue the remaining rows."""
+    deadline = runtime.now + ROW_BATCH_TIME_LIMIT
+    for row_id in row_ids:
+        if runtime.now > deadline:
+            return
+        with log_task_failure(task_name=task_name, row_id=str(row_id)):
+            await ROW_TASKS[task_name](runtime, row_id)
+
+
 def create_worker(settings: Settings, providers: Providers) -> Celery:
     celery = create_celery(settings)
     # The event loop and the connections open on first use, so each forked process has its own.
@@ -54,9 +68,7 @@ def create_worker(settings: Settings, providers: Providers) -> Celery:
 
     @celery.task(name="run_row_task", shared=False)
     def run_row_task(task_name: str, row_ids: list[UUID]) -> None:
-        for row_id in row_ids:
-            with log_task_failure(task_name=task_name, row_id=str(row_id)):
-                runner.run(ROW_TASKS[task_name](runtime, row_id))
+        runner.run(process_rows(runtime, task_name, row_ids))
 
     @celery.task(name="run_periodic_task", shared=False)
     def run_periodic_task(task_name: str) -> None:

@@ -24,10 +24,7 @@ logger = structlog.get_logger()
 
 @contextmanager
 def log_response_error(link_id: UUID) -> Iterator[None]:
-    """Keep an error about `link_id` from blocking the other links of its batch.
-
-    A timeout still ends the batch, because waiting once per link would occupy the worker.
-    """
+    """Log the directory's refusal of `link_id` with its reason, as a warning."""
     try:
         yield
     except DirectoryResponseError as error:
