@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import {
+  backdateRequest,
   createRep,
   generatePhone,
   listSms,
@@ -7,11 +8,7 @@ import {
   waitForSmsLink,
 } from './support/api';
 import { getButton, getField, getVisibleText, openApp } from './support/app';
-import {
-  backdateRequest,
-  createContact,
-  selectSavedContacts,
-} from './support/compose';
+import { createContact, selectSavedContacts } from './support/compose';
 import { scanQrCode } from './support/qrCode';
 
 let rep;

@@ -1,9 +1,9 @@
 import { expect, test } from '@playwright/test';
-import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 import { createRep } from './support/api';
 import { getButton, openApp } from './support/app';
 import { createEndorsement } from './support/publicPages';
+import { scanQrCode } from './support/qrCode';
 
 const PROFILE = {
   name: 'Priya Deshmukh',
@@ -19,11 +19,6 @@ async function uploadPhoto(rep) {
   const png = PNG.sync.write(new PNG({ width: 400, height: 400 }));
   form.append('photo', new Blob([png]), 'photo.png');
   await rep.api.put('/profile/photo', form);
-}
-
-async function scanQrCode(page) {
-  const { data, width, height } = PNG.sync.read(await page.screenshot());
-  return jsQR(new Uint8ClampedArray(data), width, height).data;
 }
 
 const listSharedItems = page =>

@@ -1,7 +1,11 @@
 import { test } from '@playwright/test';
-import { createDemoRep, createRep, sendRequest } from '../support/api';
+import {
+  backdateRequest,
+  createDemoRep,
+  createRep,
+  sendRequest,
+} from '../support/api';
 import { getButton, getVisibleText, openApp, setOnline } from '../support/app';
-import { backdateRequest } from '../support/compose';
 import { API_URL } from '../support/servers';
 import { captureQueryStates, captureScreen, waitForContent } from './capture';
 

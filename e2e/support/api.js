@@ -100,3 +100,9 @@ export async function createReferral(
   const { items } = await rep.api.get('/referrals');
   return rep.api.get(`/referrals/${items[0].id}`);
 }
+
+/** Makes the request of `link` older by `days`. */
+export function backdateRequest(link, days) {
+  const token = new URL(link).searchParams.get('token');
+  return anonymousApi.post('/dev/backdated-tokens', { token, days });
+}

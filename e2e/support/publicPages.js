@@ -1,5 +1,11 @@
 /** Drives the public pages as a customer would. */
-import { anonymousApi, createDemoRep, generatePhone, sendRequest } from './api';
+import {
+  anonymousApi,
+  backdateRequest,
+  createDemoRep,
+  generatePhone,
+  sendRequest,
+} from './api';
 import { getButton, getField } from './app';
 import { API_URL } from './servers';
 
@@ -109,9 +115,7 @@ export const PUBLIC_PAGES = [
     title: 'This link has expired',
     async openPage(page) {
       await openForm(page, 'endorsement');
-      await anonymousApi.post('/dev/expired-tokens', {
-        token: new URL(page.url()).searchParams.get('token'),
-      });
+      await backdateRequest(page.url(), 30);
       await page.reload();
     },
   },

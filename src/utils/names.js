@@ -14,6 +14,11 @@ export function getFirstName(name) {
   return words.find(word => word.length > 1) ?? words.join('');
 }
 
+/** Returns the first name, or all of `name` if it has none, such as a phone number. */
+export function shortenName(name) {
+  return getFirstName(name) || name;
+}
+
 export function getInitials(name) {
   const [firstLetter = '', ...otherLetters] = splitName(name).map(
     word => word.match(LETTER)[0],

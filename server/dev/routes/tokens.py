@@ -11,16 +11,6 @@ from saakh.models.request import Request
 router = APIRouter()
 
 
-@router.post("/expired-tokens", status_code=HTTPStatus.NO_CONTENT)
-async def expire_token(
-    transaction: TransactionDep, token: Annotated[str, Body(embed=True)]
-) -> None:
-    """Expire the request of `token` now instead of after 30 days."""
-    await transaction.execute(
-        update(Request).where(Request.token == token).values(expires_at=transaction.now)
-    )
-
-
 @router.post("/backdated-tokens", status_code=HTTPStatus.NO_CONTENT)
 async def backdate_token(
     transaction: TransactionDep, token: Annotated[str, Body()], days: Annotated[int, Body()]

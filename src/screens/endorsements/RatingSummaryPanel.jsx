@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/common/AppText';
 import GradientPanel from '../../components/common/GradientPanel';
 import Notice from '../../components/common/Notice';
+import ProgressBar from '../../components/common/ProgressBar';
 import StarRating from '../../components/common/StarRating';
 import { COLORS, RADII, SPACING } from '../../theme';
 import { formatCount, formatNumber } from '../../utils/text';
@@ -57,11 +58,12 @@ function RatingBar({ rating, count, totalCount }) {
       >
         {rating}
       </AppText>
-      <View style={styles.track}>
-        <View
-          style={[styles.fill, { width: `${(100 * count) / totalCount}%` }]}
-        />
-      </View>
+      <ProgressBar
+        fraction={count / totalCount}
+        color={COLORS.star}
+        trackColor={COLORS.panelTrack}
+        style={styles.track}
+      />
       <AppText
         variant="caption"
         color={COLORS.textInverse}
@@ -94,11 +96,6 @@ const styles = StyleSheet.create({
   },
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   rating: { fontVariant: ['tabular-nums'] },
-  track: {
-    flex: 1,
-    borderRadius: RADII.pill,
-    backgroundColor: COLORS.panelTrack,
-  },
-  fill: { height: 6, borderRadius: RADII.pill, backgroundColor: COLORS.star },
+  track: { flex: 1, height: 6 },
   count: { minWidth: SPACING.xxl },
 });

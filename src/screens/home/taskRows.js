@@ -13,7 +13,7 @@ import {
   formatDateTime,
   formatRelativeTime,
 } from '../../utils/dates';
-import { getFirstName } from '../../utils/names';
+import { shortenName } from '../../utils/names';
 
 /** @import { PendingTaskOutput, SetupProgressOutput } from '../../api/schema' */
 
@@ -92,8 +92,8 @@ const ROW_BUILDERS = {
 /** @param {PendingTaskOutput} task */
 export function buildTaskRow(task) {
   const { kind, referralId, payout } = task;
-  const lead = getFirstName(task.leadName) || task.leadName;
-  const referrer = getFirstName(task.referrerName) || task.referrerName;
+  const lead = shortenName(task.leadName);
+  const referrer = shortenName(task.referrerName);
   return {
     ...ROW_BUILDERS[kind]({ ...task, lead, referrer }),
     id: [kind, referralId, payout?.kind].join(),

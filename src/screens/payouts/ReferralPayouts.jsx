@@ -6,7 +6,7 @@ import RowGroup from '../../components/common/RowGroup';
 import SectionTitle from '../../components/common/SectionTitle';
 import { formatRupees } from '../../utils/currency';
 import { formatDate } from '../../utils/dates';
-import { getFirstName } from '../../utils/names';
+import { shortenName } from '../../utils/names';
 import { getRewards } from '../../utils/offers';
 import PayFlowSheets from './PayFlowSheets';
 import { PAYOUT_STATUSES } from './payoutLabels';
@@ -41,9 +41,7 @@ export default function ReferralPayouts({ referral }) {
 
   return (
     <>
-      <SectionTitle
-        title={`Payouts to ${getFirstName(referrerName) || referrerName}`}
-      />
+      <SectionTitle title={`Payouts to ${shortenName(referrerName)}`} />
       <RowGroup>
         {payouts.map(payout => (
           <PayoutRow

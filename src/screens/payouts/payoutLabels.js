@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import IndianRupee from 'lucide-react-native/icons/indian-rupee';
-import { getFirstName } from '../../utils/names';
+import { shortenName } from '../../utils/names';
 
 export const PAYOUT_STATUSES = {
   due: { label: 'Due', tint: 'amber', icon: IndianRupee },
@@ -23,8 +23,7 @@ const FAILURE_CAUSES = {
 export const isPayable = ({ status }) =>
   status === 'due' || status === 'failed';
 
-export const getPayeeFirstName = ({ payeeName }) =>
-  getFirstName(payeeName) || payeeName;
+export const getPayeeFirstName = ({ payeeName }) => shortenName(payeeName);
 
 export const describeFailure = ({ failureReason }) =>
   `Failed: ${FAILURE_CAUSES[failureReason]}`;

@@ -10,7 +10,7 @@ import SectionTitle from '../../components/common/SectionTitle';
 import { useCapabilities } from '../../hooks/useCapabilities';
 import { useDialer } from '../../hooks/useDialer';
 import { useReferral } from '../../hooks/useReferrals';
-import { getFirstName } from '../../utils/names';
+import { shortenName } from '../../utils/names';
 import ReferralPayouts from '../payouts/ReferralPayouts';
 import AttributionCard from './AttributionCard';
 import FollowUpRow from './FollowUpRow';
@@ -22,7 +22,7 @@ import ReferrerPageCard from './ReferrerPageCard';
 
 function ContactLeadButton({ referral, onCall, onMessage }) {
   const { hasSms } = useCapabilities();
-  const firstName = getFirstName(referral.leadName);
+  const firstName = shortenName(referral.leadName);
 
   return hasSms ? (
     <Button
@@ -74,7 +74,8 @@ export default function ReferralDetailScreen({ navigation, route }) {
     >
       <QueryView query={referralQuery} skeleton="cards">
         {() => (
-          <ScrollContent onRefresh={referralQuery.refetch}>
+          // A notification can replace referralId, and an open sheet must not carry over.
+          <ScrollContent key={referralId} onRefresh={referralQuery.refetch}>
             <LeadCard referral={referral} />
             <ReferralWarnings referral={referral} />
             <ReferralPayouts referral={referral} />

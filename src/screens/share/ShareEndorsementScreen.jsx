@@ -4,12 +4,12 @@ import { useRef } from 'react';
 import QueryView from '../../components/common/QueryView';
 import Screen from '../../components/common/Screen';
 import ScrollContent from '../../components/common/ScrollContent';
+import ShareButton from '../../components/common/ShareButton';
 import StateMessage from '../../components/common/StateMessage';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useEndorsements } from '../../hooks/useEndorsements';
 import { useProfile } from '../../hooks/useProfile';
 import EndorsementPicture from './EndorsementPicture';
-import ShareButton from './ShareButton';
 
 export default function ShareEndorsementScreen({ navigation, route }) {
   const { share } = useAdapters();

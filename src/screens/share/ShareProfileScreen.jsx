@@ -4,12 +4,12 @@ import { useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import Screen from '../../components/common/Screen';
 import ScrollContent from '../../components/common/ScrollContent';
+import ShareButton from '../../components/common/ShareButton';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useRatingSummary } from '../../hooks/useEndorsements';
 import { useProfile } from '../../hooks/useProfile';
 import ProfileLinkRow from './ProfileLinkRow';
 import ProfileQrCard from './ProfileQrCard';
-import ShareButton from './ShareButton';
 
 // The compact layout keeps the whole QR code above the footer on a short phone.
 const COMPACT_WINDOW_HEIGHT = 740;

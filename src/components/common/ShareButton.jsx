@@ -1,4 +1,4 @@
-import Button from '../../components/common/Button';
+import Button from './Button';
 import { useDeviceAction } from '../../hooks/useDeviceAction';
 
 /** A Button that stays busy while `onShare` has the share sheet open. */
