@@ -54,9 +54,9 @@ async function invalidateAfterRunningFetch(queryClient, queryKey) {
     JOIN_RUNNING_FETCH,
   );
   // Repeating a fetch that has just timed out would hold back its error state.
-  const predicate = query => query.state.errorUpdatedAt < eventTime;
+  const hasNoNewError = query => query.state.errorUpdatedAt < eventTime;
   await queryClient.invalidateQueries(
-    { queryKey, predicate },
+    { queryKey, predicate: hasNoNewError },
     JOIN_RUNNING_FETCH,
   );
 }

@@ -29,13 +29,13 @@ def decide_link(client, run_tasks, link_id):
 
 
 @pytest.fixture
-def poll_after(clock, runtime, run_tasks):
-    async def poll_after(duration):
+def sync_links_after(clock, runtime, run_tasks):
+    async def sync_links_after(duration):
         clock.advance_time(duration)
         await enqueue_due_link_syncs(runtime)
         await run_tasks()
 
-    return poll_after
+    return sync_links_after
 
 
 async def get_link_status(client):
@@ -75,16 +75,16 @@ async def test_refresh_returns_the_directorys_decision(client, fakes, link_id):
     assert (await client.post("/company-link/refresh")).json()["status"] == "connected"
 
 
-async def test_poll_finds_an_approval(client, fakes, link_id, poll_after):
+async def test_poll_finds_an_approval(client, fakes, link_id, sync_links_after):
     await fakes.directory.set_link_status(link_id, CompanyLinkStatus.CONNECTED)
 
-    await poll_after(timedelta(minutes=5))
+    await sync_links_after(timedelta(minutes=5))
 
     assert await get_link_status(client) == "connected"
 
 
-async def test_link_is_polled_once_per_interval(link_id, poll_after, runtime, task_queue):
-    await poll_after(timedelta(minutes=5))
+async def test_link_is_polled_once_per_interval(link_id, sync_links_after, runtime, task_queue):
+    await sync_links_after(timedelta(minutes=5))
 
     await enqueue_due_link_syncs(runtime)
 
@@ -92,32 +92,34 @@ async def test_link_is_polled_once_per_interval(link_id, poll_after, runtime, ta
 
 
 async def test_daily_poll_finds_that_the_company_ended_the_connection(
-    client, fakes, link_id, decide_link, poll_after
+    client, fakes, link_id, decide_link, sync_links_after
 ):
     await decide_link("connected")
     await fakes.directory.set_link_status(link_id, CompanyLinkStatus.REJECTED)
 
-    await poll_after(timedelta(days=1))
+    await sync_links_after(timedelta(days=1))
 
     assert await get_link_status(client) == "rejected"
 
 
-async def test_poll_submits_a_link_whose_task_was_lost(client, fakes, task_queue, poll_after):
+async def test_poll_submits_a_link_whose_task_was_lost(client, fakes, task_queue, sync_links_after):
     await client.post("/company-link", json=SURYODAY)
     task_queue.pending_tasks.clear()
 
-    await poll_after(timedelta(minutes=5))
+    await sync_links_after(timedelta(minutes=5))
 
     assert len(await fakes.directory.list_link_requests()) == 1
 
 
-async def test_poll_recovers_after_the_directory_refused_it(client, fakes, link_id, poll_after):
+async def test_poll_recovers_after_the_directory_refused_it(
+    client, fakes, link_id, sync_links_after
+):
     await fakes.directory.set_link_status(link_id, CompanyLinkStatus.CONNECTED)
     await fakes.directory.set_behavior(DirectoryBehavior.REFUSE)
-    await poll_after(timedelta(minutes=5))
+    await sync_links_after(timedelta(minutes=5))
     await fakes.directory.set_behavior(DirectoryBehavior.RESPOND)
 
-    await poll_after(timedelta(minutes=5))
+    await sync_links_after(timedelta(minutes=5))
 
     assert await get_link_status(client) == "connected"
 

@@ -1,5 +1,6 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { RADII, SPACING, TINTS } from '../../theme';
 import AppText from './AppText';
 
@@ -11,14 +12,18 @@ export default function Notice({
   action,
   style,
 }) {
+  const hasLargeText = useHasLargeText();
   const { background, foreground } = TINTS[tint];
   return (
     <View style={[styles.notice, { backgroundColor: background }, style]}>
       <Icon size={18} color={foreground} />
-      <AppText variant="detail" color={foreground} style={styles.message}>
-        {message}
-      </AppText>
-      {action}
+      <View style={styles.body}>
+        <AppText variant="detail" color={foreground} style={styles.message}>
+          {message}
+        </AppText>
+        {hasLargeText && action}
+      </View>
+      {!hasLargeText && action}
     </View>
   );
 }
@@ -31,5 +36,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     borderRadius: RADII.button,
   },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  body: { flex: 1 },
+  message: { paddingVertical: SPACING.md },
 });

@@ -30,11 +30,7 @@ export default function BrandPanel() {
           Saakh
         </AppText>
       </View>
-      <AppText
-        variant="display"
-        color={COLORS.textInverse}
-        maxFontSizeMultiplier={1.3}
-      >
+      <AppText variant="display" color={COLORS.textInverse}>
         {'Your good name,\nworking for you.'}
       </AppText>
     </GradientPanel>

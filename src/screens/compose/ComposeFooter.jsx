@@ -5,6 +5,7 @@ import Button from '../../components/common/Button';
 import TextButton from '../../components/common/TextButton';
 import { useCapabilities } from '../../hooks/useCapabilities';
 import { useIsOnline } from '../../hooks/useConnectivity';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { SPACING } from '../../theme';
 import { formatCount } from '../../utils/text';
 import SelectedRecipients from './SelectedRecipients';
@@ -27,6 +28,7 @@ function buildSmsAction(recipientCount) {
 export default function ComposeFooter({ draft, isSending, onSend }) {
   const { hasSms } = useCapabilities();
   const isOnline = useIsOnline();
+  const hasLargeText = useHasLargeText();
   const recipientCount = draft.recipients.length;
 
   if (recipientCount === 0) {
@@ -41,7 +43,7 @@ export default function ComposeFooter({ draft, isSending, onSend }) {
 
   return (
     <>
-      <View style={styles.selection}>
+      <View style={!hasLargeText && styles.selection}>
         <SelectedRecipients
           recipients={draft.recipients}
           onRemove={draft.removeRecipient}
