@@ -40,4 +40,6 @@ module.exports = {
   projects: [buildProject('android'), buildProject('ios')],
   // On a cold cache, the first render of a file also compiles React Native's lazy modules.
   testTimeout: 120_000,
+  // A process retains memory after each file that renders the app, so Jest restarts large ones.
+  workerIdleMemoryLimit: '1GB',
 };
