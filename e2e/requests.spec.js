@@ -139,3 +139,21 @@ test('a request unanswered for 7 days gets one reminder with the same link', asy
   await expect(getButton(page, 'Send a reminder')).toBeHidden();
   expect(await waitForSmsLink(anita.phone, 1)).toBe(link);
 });
+
+test('scrolling reaches the last contact of a long address book', async ({
+  page,
+}) => {
+  const phoneContacts = Array.from({ length: 450 }, (_, index) => ({
+    name: `Customer ${1000 + index}`,
+    phoneNumbers: [`982200${1000 + index}`],
+  }));
+  await openApp(page, '/compose', { rep, phoneContacts });
+  await page.getByRole('checkbox').first().hover();
+
+  await expect
+    .poll(async () => {
+      await page.mouse.wheel(0, 20_000);
+      return page.getByRole('checkbox', { name: 'Customer 1449' }).isVisible();
+    })
+    .toBe(true);
+});

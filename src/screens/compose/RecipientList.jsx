@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Divider from '../../components/common/Divider';
 import LoadingState from '../../components/common/LoadingState';
@@ -15,6 +15,8 @@ import SelectAllButton from './SelectAllButton';
 const MIN_LIST_HEIGHT = 160;
 // A keystroke can replace every mounted row, so few are mounted outside the viewport.
 const DRAW_DISTANCE = 80;
+// FlashList lays out every item of `data`, so it receives the matches one page at a time.
+const PAGE_SIZE = 200;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
 const getPhone = contact => contact.phone;
@@ -45,6 +47,8 @@ export default function RecipientList({
       contacts && searchText ? filterContacts(contacts, searchText) : contacts,
     [contacts, searchText],
   );
+  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const rows = useMemo(() => matches?.slice(0, rowLimit), [matches, rowLimit]);
   const framedNotice = notice ? (
     <View style={styles.notice}>{notice}</View>
   ) : null;
@@ -81,7 +85,10 @@ export default function RecipientList({
         {matches ? (
           <FlashList
             ref={listRef}
-            data={matches}
+            data={rows}
+            onEndReached={() =>
+              rows.length === rowLimit && setRowLimit(rowLimit + PAGE_SIZE)
+            }
             keyExtractor={getPhone}
             renderItem={renderRow}
             drawDistance={DRAW_DISTANCE}
